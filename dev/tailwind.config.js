@@ -1,0 +1,5 @@
+const path = require('node:path');
+
+const config = require('../tailwind.config');
+
+module.exports = { ...config, content: [...config.content, path.join(__dirname, '**/*.tsx')] };

@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { durationsMs, easeOut } from '../theme/motion';
+import { Text, type TextProps } from './Text';
+
+interface CountUpTextProps extends Omit<TextProps, 'children'> {
+  value: number;
+  /** Where the count starts on mount. Defaults to `value`. */
+  initialValue?: number;
+  format?: (value: number) => string;
+  durationMs?: number;
+}
+
+/** Uses the default duration and easing of `Ring`, so that both finish together. */
+export function CountUpText({
+  value,
+  initialValue = value,
+  format = String,
+  durationMs = durationsMs.fill,
+  ...textProps
+}: CountUpTextProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [displayedValue, setDisplayedValue] = useState(initialValue);
+  const latestValue = useRef(initialValue);
+
+  useEffect(() => {
+    const startValue = latestValue.current;
+    if (isMotionReduced || startValue === value) return undefined;
+    let startTimeMs: number | undefined;
+
+    function renderFrame(timeMs: number): void {
+      startTimeMs ??= timeMs;
+      const fraction = Math.min((timeMs - startTimeMs) / durationMs, 1);
+      latestValue.current = Math.round(startValue + (value - startValue) * easeOut(fraction));
+      setDisplayedValue(latestValue.current);
+      if (latestValue.current !== value) frameId = requestAnimationFrame(renderFrame);
+    }
+
+    let frameId = requestAnimationFrame(renderFrame);
+    return () => cancelAnimationFrame(frameId);
+  }, [value, durationMs, isMotionReduced]);
+
+  return (
+    <Text preset="numeral" tabular {...textProps}>
+      {format(isMotionReduced ? value : displayedValue)}
+    </Text>
+  );
+}

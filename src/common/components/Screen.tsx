@@ -1,0 +1,97 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import type { StatusBarStyle } from 'expo-status-bar';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { GradientName } from '../theme/tokens';
+import { GradientFill } from './GradientFill';
+import { ScreenStatusBar } from './ScreenStatusBar';
+
+const MARGIN = 16;
+const MIN_TOP_INSET = 8;
+
+/** The bottom padding that lets the last row of a list scroll clear of `floatingAction`. */
+export const FLOATING_ACTION_CLEARANCE = 96;
+
+interface ScreenProps {
+  children?: ReactNode;
+  header?: ReactNode;
+  /** Pinned below the body and above the keyboard. */
+  footer?: ReactNode;
+  floatingAction?: ReactNode;
+  gradient?: GradientName;
+  /** Pass false when the body is a virtualized list. */
+  scrollable?: boolean;
+  /** Pass false to remove the body's side margins. */
+  padded?: boolean;
+  /** Pass false when the body draws under the status bar and applies the inset itself. */
+  topInset?: boolean;
+  statusBarStyle?: StatusBarStyle;
+  contentClassName?: string;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  floatingAction,
+  gradient,
+  scrollable = true,
+  padded = true,
+  topInset = true,
+  statusBarStyle = gradient ? 'light' : 'auto',
+  contentClassName = '',
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const footerPadding = Math.max(bottomInset, MARGIN);
+  const bodyInset = footer ? 0 : bottomInset;
+  const bodyClassName = `${padded ? 'px-4' : ''} ${contentClassName}`;
+
+  return (
+    <View className="flex-1 bg-background">
+      <ScreenStatusBar style={statusBarStyle} />
+      {gradient && <GradientFill name={gradient} />}
+      <KeyboardAvoidingView
+        // Android draws edge to edge and does not resize the window, so both platforms need this.
+        behavior="padding"
+        keyboardVerticalOffset={MARGIN - footerPadding}
+        style={{ flex: 1, paddingTop: topInset ? Math.max(insets.top, MIN_TOP_INSET) : 0 }}
+      >
+        {header}
+        <View className="flex-1">
+          {scrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={`grow ${bodyClassName}`}
+              contentContainerStyle={{
+                paddingBottom: bodyInset + (floatingAction ? FLOATING_ACTION_CLEARANCE : MARGIN),
+              }}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className={`flex-1 ${bodyClassName}`} style={{ paddingBottom: bodyInset }}>
+              {children}
+            </View>
+          )}
+          {Boolean(floatingAction) && (
+            <View
+              className="absolute max-w-[90%] self-center"
+              style={{ bottom: bodyInset + MARGIN }}
+            >
+              {floatingAction}
+            </View>
+          )}
+        </View>
+        {Boolean(footer) && (
+          <View className="gap-2 px-5 pt-2" style={{ paddingBottom: footerPadding }}>
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
