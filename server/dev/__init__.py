@@ -1,0 +1,1 @@
+"""Development tooling. Production imports none of it."""

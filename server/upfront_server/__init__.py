@@ -1,0 +1,1 @@
+"""The entitlement server: tells the app whether an installation is premium."""

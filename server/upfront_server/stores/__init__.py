@@ -1,0 +1,1 @@
+"""Clients that read subscription state from the App Store and Google Play."""
