@@ -98,8 +98,6 @@ export function Sheet({
     <Modal
       isVisible={visible}
       aria-label={label}
-      statusBarTranslucent
-      navigationBarTranslucent
       deviceWidth={width}
       deviceHeight={height}
       animationInTiming={durationMs}

@@ -35,10 +35,8 @@ export function showToast(options: ToastOptions): void {
     props: options,
     visibilityTime: options.action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS,
   });
-  AccessibilityInfo.announceForAccessibilityWithOptions(
+  AccessibilityInfo.announceForAccessibility(
     [options.title, options.message].filter(Boolean).join('. '),
-    // Queued, because the focus change of a navigation would interrupt it.
-    { queue: true },
   );
 }
 
