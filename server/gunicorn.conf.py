@@ -7,3 +7,5 @@ worker_class = "gthread"
 threads = POOL_SIZE
 # Invalid settings then stop the master process, instead of each worker that it restarts.
 preload_app = True
+# Its default path is the same for every instance on a host.
+control_socket_disable = True

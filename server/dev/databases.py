@@ -32,6 +32,12 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
 
 
+def drop_database(database_url: str) -> None:
+    name = Identifier(str(make_url(database_url).database))
+    with connect_to_database(replace_database_name(database_url, "postgres")) as connection:
+        connection.execute(SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
 def apply_migrations(app: Flask) -> None:
     with app.app_context():
         flask_migrate.upgrade()
@@ -40,11 +46,9 @@ def apply_migrations(app: Flask) -> None:
 @contextmanager
 def create_temporary_database(server_url: str, name_prefix: str) -> Iterator[str]:
     """Yield the URL of an empty database. The random name lets runs share a server."""
-    name = f"{name_prefix}_{secrets.token_hex(4)}"
-    database_url = replace_database_name(server_url, name)
+    database_url = replace_database_name(server_url, f"{name_prefix}_{secrets.token_hex(4)}")
     create_database_if_missing(database_url)
     try:
         yield database_url
     finally:
-        with connect_to_database(replace_database_name(server_url, "postgres")) as connection:
-            connection.execute(SQL("DROP DATABASE {} WITH (FORCE)").format(Identifier(name)))
+        drop_database(database_url)

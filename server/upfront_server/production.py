@@ -6,6 +6,7 @@ import sys
 from collections.abc import Callable
 from typing import TypeVar
 
+import jwt
 from apiflask import APIFlask
 from cryptography import x509
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
@@ -60,15 +61,15 @@ def _load_file(
     path = getattr(settings, setting_name)
     try:
         return parse_content(path.read_bytes())
-    except (OSError, TypeError, ValueError) as error:
+    except (OSError, TypeError, ValueError, jwt.InvalidKeyError) as error:
         sys.exit(f"{setting_name.upper()}: cannot load {path}: {error}")
 
 
-def _parse_private_key(content: bytes) -> EllipticCurvePrivateKey:
+def _parse_private_key(content: bytes) -> jwt.Key:
     private_key = load_pem_private_key(content, password=None)
     if not isinstance(private_key, EllipticCurvePrivateKey):
         raise TypeError(f"expected an elliptic curve key, got {type(private_key).__name__}")
-    return private_key
+    return jwt.Key.load(private_key, "ES256")
 
 
 def _parse_service_account(content: bytes) -> Credentials:

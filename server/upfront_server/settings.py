@@ -5,7 +5,7 @@ from typing import Annotated, TypeVar
 
 from limits import parse_many
 from pydantic import Field, FilePath, HttpUrl, NonNegativeInt, ValidationError, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -19,12 +19,16 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, frozen=True)
 
     database_url: str = Field(repr=False)
-    product_ids: frozenset[str] = frozenset({"upfront.premium.yearly", "upfront.premium.monthly"})
+    product_ids: Annotated[frozenset[str], NoDecode] = frozenset(
+        {"upfront.premium.yearly", "upfront.premium.monthly"}
+    )
     store_timeout_seconds: Annotated[float, Field(gt=0, le=MAX_STORE_TIMEOUT_SECONDS)] = (
         MAX_STORE_TIMEOUT_SECONDS
     )
     verification_rate_limit: str = "60/minute"
-    rate_limit_storage_url: str = Field(default="memory://", repr=False)
+    rate_limit_storage_url: str = Field(
+        default="memory://", pattern=r"^(memory|rediss?)://", repr=False
+    )
     trusted_proxy_count: NonNegativeInt = 0
 
     @field_validator("database_url")
@@ -37,6 +41,11 @@ class Settings(BaseSettings):
         if url.get_backend_name() not in {"postgres", "postgresql"}:
             raise ValueError(f"expected the scheme postgresql, got {url.drivername}")
         return url.set(drivername="postgresql+psycopg").render_as_string(hide_password=False)
+
+    @field_validator("product_ids", mode="before")
+    @classmethod
+    def split_product_ids(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @field_validator("verification_rate_limit")
     @classmethod

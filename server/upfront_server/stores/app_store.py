@@ -8,7 +8,6 @@ from typing import Annotated
 
 import jwt
 from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from pydantic import AwareDatetime, Field
 
 from upfront_server.stores.app_store_signature import (
@@ -74,7 +73,7 @@ class AppStoreClient:
     bundle_id: str
     issuer_id: str
     key_id: str
-    private_key: EllipticCurvePrivateKey
+    private_key: jwt.Key
     root_certificate: x509.Certificate
     base_urls: Mapping[Environment, str]
 
@@ -132,7 +131,7 @@ class AppStoreClient:
             "iat": now,
             "exp": now + API_TOKEN_LIFETIME,
         }
-        return jwt.encode(claims, self.private_key, algorithm="ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, self.private_key, headers={"kid": self.key_id})
 
 
 def _build_state(

@@ -46,7 +46,7 @@ def verify_signed_payload(
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise SignatureError("the leaf certificate has no elliptic curve key")
-        return model.model_validate(jwt.decode(signed_value, public_key, algorithms=["ES256"]))
+        return model.model_validate(jwt.decode(signed_value, jwt.Key.load(public_key, "ES256")))
     except (crypto.X509StoreContextError, x509.ExtensionNotFound):
         raise SignatureError("the certificate chain is not the App Store's") from None
     except jwt.InvalidSignatureError:

@@ -82,7 +82,8 @@ class GooglePlayClient:
         if not self.credentials.valid:
             try:
                 self.credentials.refresh(partial(Request(), timeout=TOKEN_REFRESH_TIMEOUT_SECONDS))
-            except GoogleAuthError as error:
+            # google-auth raises TypeError when a 200 response is not a JSON object.
+            except (GoogleAuthError, TypeError) as error:
                 raise StoreUnavailableError(
                     f"Google access token refresh failed: {type(error).__name__}."
                 ) from None

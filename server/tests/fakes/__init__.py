@@ -1,0 +1,1 @@
+"""The store APIs, as HTTP servers on loopback that check generated credentials."""
