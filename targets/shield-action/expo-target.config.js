@@ -1,0 +1,3 @@
+const createTargetConfig = require('../createTargetConfig');
+
+module.exports = createTargetConfig({ type: 'shield-action', name: 'ShieldButtons' });
