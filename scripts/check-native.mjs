@@ -1,0 +1,20 @@
+import { rmSync } from 'node:fs';
+
+import { checkAndroid } from './native/android.mjs';
+import { checkAutolinking } from './native/autolinking.mjs';
+import { checkBundles } from './native/bundles.mjs';
+import { checkIos } from './native/ios.mjs';
+import { createTemporaryDirectory, generateProjects } from './native/projects.mjs';
+import { checkSwift } from './native/swift.mjs';
+
+const temporaryDirectory = createTemporaryDirectory();
+try {
+  checkSwift();
+  checkAutolinking();
+  const projectRoot = generateProjects(temporaryDirectory);
+  checkIos({ projectRoot });
+  await checkAndroid({ projectRoot });
+  checkBundles(temporaryDirectory);
+} finally {
+  rmSync(temporaryDirectory, { recursive: true, force: true });
+}
