@@ -103,8 +103,9 @@ def test_invalid_setting_stops_the_entry_and_is_named(monkeypatch, name, value):
         create_production_app()
 
 
-def test_settings_error_does_not_quote_the_database_password(monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", "mysql://user:secret@localhost/upfront")
+@pytest.mark.parametrize("url", ["mysql://user:secret@localhost/db", "postgresql://user:secret/db"])
+def test_settings_error_does_not_quote_the_database_password(monkeypatch, url):
+    monkeypatch.setenv("DATABASE_URL", url)
 
     with pytest.raises(SystemExit) as exit_info:
         create_production_app()

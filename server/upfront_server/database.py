@@ -46,7 +46,11 @@ def init_database(app: Flask, database_url: str) -> None:
     # Almost every request is one SELECT, which a ping, BEGIN and ROLLBACK would turn into four
     # round trips.
     app.config["SQLALCHEMY_BINDS"] = {
-        LOOKUP_BIND: {**engine_options, "isolation_level": "AUTOCOMMIT"}
+        LOOKUP_BIND: {
+            **engine_options,
+            "isolation_level": "AUTOCOMMIT",
+            "skip_autocommit_rollback": True,
+        }
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -36,7 +36,7 @@ class Settings(BaseSettings):
     def select_psycopg_driver(cls, database_url: str) -> str:
         try:
             url = make_url(database_url)
-        except ArgumentError:
+        except (ArgumentError, ValueError):
             raise ValueError("expected postgresql://user:password@host/database") from None
         if url.get_backend_name() not in {"postgres", "postgresql"}:
             raise ValueError(f"expected the scheme postgresql, got {url.drivername}")

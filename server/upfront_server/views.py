@@ -3,7 +3,7 @@
 from typing import cast
 
 from apiflask import APIBlueprint
-from flask import current_app
+from flask import current_app, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from sqlalchemy import select
@@ -16,6 +16,8 @@ from upfront_server.schemas import Entitlement, Health, Receipt
 blueprint = APIBlueprint("entitlement", __name__)
 # Keyed by address, because a client can generate any number of tokens.
 limiter = Limiter(get_remote_address)
+# No GET route has a limit, so the most frequent request skips the search for one.
+limiter.request_filter(lambda: request.method == "GET")
 
 
 def get_service() -> EntitlementService:
