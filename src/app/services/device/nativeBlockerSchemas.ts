@@ -4,7 +4,7 @@ import { AUTHORIZATION_STATUSES, SESSION_END_REASONS, type Selection } from '../
 import type { BlockerCapabilities, BlockerPermission, MonitorReport } from '../Blocker';
 
 /** Swift and Kotlin serialize a missing value either as null or as an absent key. */
-function normalizeToNull<Schema extends z.ZodType>(schema: Schema) {
+function normalizeToNull<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
   return schema.nullish().transform((value) => value ?? null);
 }
 

@@ -1,0 +1,37 @@
+export const settings = {
+  title: 'Settings',
+  blocking: 'Blocking',
+  yourData: 'Your data',
+  about: 'About',
+  blockedApps: 'Blocked apps',
+  selectedCount_one: '{{count}} selected',
+  selectedCount_other: '{{count}} selected',
+  blockingOff: 'Off',
+  dailyCap: 'Daily earn cap',
+  dailyCapField: 'Minutes a day',
+  dailyCapMessage: 'The most that you can earn in one day. Lowering it takes nothing back.',
+  notifications: 'Notifications',
+  notificationsDenied: 'Notifications are off in your phone’s settings.',
+  notificationsUndetermined: 'Upfront needs your permission to send notifications.',
+  openSystemSettings: 'Open settings',
+  allowNotifications: 'Allow',
+  turnOff: 'Turn off blocking',
+  turnOffTitle: 'Turn off blocking?',
+  turnOffMessage:
+    'Your apps open freely until you choose them again. Your minutes and history stay.',
+  turnOffConfirm: 'Turn off',
+  turnOffCancel: 'Keep blocking',
+  export: 'Export history',
+  exporting: 'Preparing your history',
+  reset: 'Reset all data',
+  resetTitle: 'Reset all data?',
+  resetMessage_zero:
+    'This deletes your missions and history, and unblocks your apps. It can’t be undone. A subscription isn’t cancelled.',
+  resetMessage_one:
+    'This deletes your {{count}} minute, missions and history, and unblocks your apps. It can’t be undone. A subscription isn’t cancelled.',
+  resetMessage_other:
+    'This deletes your {{count}} minutes, missions and history, and unblocks your apps. It can’t be undone. A subscription isn’t cancelled.',
+  resetConfirm: 'Reset everything',
+  resetCancel: 'Keep my data',
+  version: 'Upfront {{version}}',
+};

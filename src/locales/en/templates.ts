@@ -1,0 +1,23 @@
+export const templates = {
+  title: 'Templates',
+  packCount: '{{count}} packs',
+  summary: '{{count}} missions · earns up to {{minutes}} min',
+  add: 'Add',
+  addMissing: 'Add {{count}} missing',
+  added: 'Added',
+  getPremium: 'Get Premium',
+  buttonLabel: '{{action}}: {{title}}',
+  addedToast_one: '{{count}} mission added',
+  addedToast_other: '{{count}} missions added',
+  view: 'View',
+  titles: {
+    deskReset: 'Desk reset',
+    morningMove: 'Morning move',
+    bodyBasics: 'Body basics',
+    quietSeat: 'Seated and silent',
+    strongCore: 'Strong core',
+    cardioBurst: 'Cardio burst',
+    windDown: 'Wind down',
+    loosenUp: 'Loosen up',
+  },
+};

@@ -1,0 +1,48 @@
+import type { run as english } from '../en/run';
+
+export const run: typeof english = {
+  leftOf: 'de {{total}}',
+  timeLeft: 'Queda {{remaining}} de {{total}}',
+  ofReps_one: 'de {{count}} repetición',
+  ofReps_other: 'de {{count}} repeticiones',
+  countRep: 'Contar una repetición. Llevas {{done}} de {{target}}',
+  minimumTime: 'Tiempo mínimo',
+  secondsOf: '{{elapsed}} de {{required}} s',
+  done: 'Hecho',
+  paused: 'En pausa',
+  resume: 'Continuar',
+  pausedHint: 'Tu avance está guardado. Sigue donde lo dejaste.',
+  readyHint: 'Bien hecho. Termina para cobrar tus minutos.',
+  timedHint: 'Si sales de la app, el tiempo se pausa hasta que vuelvas.',
+  repsHint: 'Toca el círculo por cada repetición, durante la serie o al final.',
+  safety: 'Ve a tu ritmo y para si algo te duele.',
+  finish: 'Terminar',
+  finishInTime: 'Termina en {{time}}',
+  finishInReps_one: 'Falta {{count}} repetición',
+  finishInReps_other: 'Faltan {{count}} repeticiones',
+  reducedReward: {
+    daily: 'Tu límite diario lo deja en +{{earned}} de {{reward}} min.',
+    bank: 'En tu banco caben +{{earned}} de estos {{reward}} min.',
+  },
+  bonusAhead: 'Completa un reto: bono de +{{earned}} min.',
+  reducedBonus: {
+    daily: 'Tu límite diario deja el bono del reto en +{{earned}} de {{reward}} min.',
+    bank: 'En tu banco caben +{{earned}} de los {{reward}} min del bono del reto.',
+  },
+  cancelTitle: '¿Abandonar esta misión?',
+  cancelMessage: 'Perderás tu avance y no ganarás minutos.',
+  cancelConfirm: 'Abandonar',
+  cancelDismiss: 'Seguir',
+  clockTitle: 'La hora cambió',
+  clockMessage:
+    'La hora de tu teléfono retrocedió más de 5 minutos, así que la misión terminó sin premio. Puedes empezarla de nuevo.',
+  clockDismiss: 'Entendido',
+  earned: 'Has ganado +{{minutes}} min',
+  earnedNothing: 'Misión completada',
+  appliedCap: {
+    daily: 'Límite diario alcanzado',
+    bank: 'Banco lleno: guarda hasta {{bankCap}} min',
+  },
+  challengeProgress: '{{title}}: {{progress}}/{{required}}',
+  challengeCompleted: 'Reto completado: bono de +{{minutes}} min',
+};

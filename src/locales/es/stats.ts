@@ -1,0 +1,33 @@
+import type { stats as english } from '../en/stats';
+
+export const stats: typeof english = {
+  rangeLabel: 'Periodo',
+  range: '{{count}} días',
+  lastDays: 'Últimos {{count}} días',
+  earned: 'Ganado',
+  spent: 'Usado',
+  chartSummary: 'Últimos {{count}} días: ganaste {{earned}} y usaste {{spent}}',
+  daySummary: '{{day}}: ganaste {{earned}} y usaste {{spent}}',
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  missionCount_one: '{{count}} misión',
+  missionCount_other: '{{count}} misiones',
+  missionsDone_one: 'misión',
+  missionsDone_other: 'misiones',
+  streakDays_one: '{{count}} día',
+  streakDays_other: '{{count}} días',
+  streak: 'de racha',
+  sessions: 'Sesiones',
+  allActivity: 'Toda la actividad',
+  noSessionsTitle: 'Aún no hay sesiones',
+  noSessionsMessage: 'Aquí verás cada desbloqueo.',
+  endReasons: {
+    zero: 'banco agotado',
+    manual: 'bloqueaste tú',
+    expired_day: 'medianoche',
+    interrupted: 'interrumpida',
+    open: 'en curso',
+  },
+  emptyTitle: 'Completa una misión para ver tu progreso.',
+  emptyMessage: 'Aquí verás tus minutos, tus misiones y tu racha, día a día.',
+};
