@@ -1,0 +1,39 @@
+import type { Database } from './database';
+import { bank, ledgerEntries, spendSessions } from './schema/bank';
+import { challengeEnrollments } from './schema/challenges';
+import { missionRuns, missions, streakDays } from './schema/missions';
+import { entitlement } from './schema/premium';
+import { settings } from './schema/settings';
+
+export const SINGLE_ROW_ID = 1;
+
+// Referencing tables come first. `pendingReceipts` is absent: a paid purchase must still be verified.
+const RESETTABLE_TABLES = [
+  spendSessions,
+  ledgerEntries,
+  challengeEnrollments,
+  streakDays,
+  missionRuns,
+  missions,
+  entitlement,
+  bank,
+  settings,
+];
+
+export async function insertDefaultRows(db: Database): Promise<void> {
+  await db.insert(settings).values({ id: SINGLE_ROW_ID }).onConflictDoNothing();
+  await db.insert(bank).values({ id: SINGLE_ROW_ID }).onConflictDoNothing();
+}
+
+export async function restoreDefaultRows(db: Database): Promise<void> {
+  await db.transaction(async (tx) => {
+    for (const table of RESETTABLE_TABLES) await tx.delete(table);
+    await insertDefaultRows(tx);
+  });
+}
+
+export function requireSingleRow<Row>(rows: Row[], tableName: string): Row {
+  const [row] = rows;
+  if (!row) throw new Error(`Table ${tableName} has 0 rows; expected 1`);
+  return row;
+}
