@@ -1,0 +1,61 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { Button, EmptyState, Screen } from '../../common/ui';
+import { ActivityRow } from '../components/ledger/ActivityRow';
+import { StackHeader } from '../components/shared/headers';
+import { QueryStatus } from '../components/shared/QueryStatus';
+import { useLedgerLines } from '../hooks/queries';
+import { useOpenTab } from '../hooks/useAppNavigation';
+import type { LedgerLine } from '../lib/ledgerLine';
+
+function isOnAnotherDay(line: LedgerLine, neighbor: LedgerLine | undefined): boolean {
+  return !neighbor || !isSameDay(line.at, neighbor.at);
+}
+
+export function ActivityScreen(): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const query = useLedgerLines();
+  const lines = query.data;
+
+  return (
+    <Screen header={<StackHeader title={t('activity.title')} />} scrollable={false} padded={false}>
+      <FlatList
+        testID="activity-list"
+        data={lines}
+        keyExtractor={(line) => String(line.entryId)}
+        contentContainerClassName="grow px-4 pb-4"
+        initialNumToRender={12}
+        onEndReached={query.loadNextPage}
+        renderItem={({ item, index }) => (
+          <ActivityRow
+            line={item}
+            isFirstOfDay={isOnAnotherDay(item, lines?.[index - 1])}
+            isLastOfDay={isOnAnotherDay(item, lines?.[index + 1])}
+          />
+        )}
+        ListFooterComponent={<QueryStatus query={query} />}
+        ListEmptyComponent={
+          lines && (
+            <EmptyState
+              className="grow"
+              icon="history"
+              tone="body"
+              title={t('activity.emptyTitle')}
+              message={t('activity.emptyMessage')}
+            >
+              <Button
+                label={t('home.earnMinutes')}
+                icon="lightning-bolt"
+                onPress={() => openTab('Missions')}
+              />
+            </EmptyState>
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmationSheet, Screen } from '../../common/ui';
+import { CategoryField } from '../components/editor/CategoryField';
+import { EffortFields } from '../components/editor/EffortFields';
+import { NameField } from '../components/editor/NameField';
+import { StackHeader } from '../components/shared/headers';
+import { useMissionEditor } from '../hooks/useMissionEditor';
+import type { ScreenProps } from '../routes';
+
+export function MissionEditorScreen({ route }: ScreenProps<'MissionEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { mission } = route.params;
+  const { control, save, deletion, discard } = useMissionEditor(mission);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t(mission ? 'missions.editor.editTitle' : 'missions.editor.newTitle')}
+        />
+      }
+      footer={
+        <>
+          <Button label={t('common.save')} onPress={() => save.run()} />
+          {mission && (
+            <Button
+              label={t('missions.editor.delete')}
+              variant="dangerText"
+              onPress={deletion.open}
+            />
+          )}
+        </>
+      }
+    >
+      <NameField control={control} />
+      <CategoryField control={control} />
+      <EffortFields control={control} />
+      <ConfirmationSheet
+        {...deletion.sheetProps}
+        icon="trash-can-outline"
+        title={t('missions.editor.deleteTitle')}
+        message={t('missions.editor.deleteMessage')}
+        confirmLabel={t('missions.editor.deleteConfirm')}
+        cancelLabel={t('missions.editor.deleteCancel')}
+      />
+      <ConfirmationSheet
+        {...discard.sheetProps}
+        icon="pencil-off-outline"
+        title={t('missions.editor.discardTitle')}
+        message={t('missions.editor.discardMessage')}
+        confirmLabel={t('missions.editor.discardConfirm')}
+        cancelLabel={t('missions.editor.discardCancel')}
+      />
+    </Screen>
+  );
+}
