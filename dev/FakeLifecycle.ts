@@ -1,0 +1,21 @@
+import { ListenerSet } from './ListenerSet';
+import type { AppLifecycle } from '../src/app/services/AppLifecycle';
+import type { Subscription } from '../src/app/services/Subscription';
+
+export class FakeLifecycle implements AppLifecycle {
+  private readonly listeners = new ListenerSet();
+  private isInForeground = true;
+
+  isForeground(): boolean {
+    return this.isInForeground;
+  }
+
+  addChangeListener(listener: () => void): Subscription {
+    return this.listeners.add(listener);
+  }
+
+  setForeground(isInForeground: boolean): void {
+    this.isInForeground = isInForeground;
+    this.listeners.emit();
+  }
+}

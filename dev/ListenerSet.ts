@@ -1,0 +1,14 @@
+import type { Subscription } from '../src/app/services/Subscription';
+
+export class ListenerSet<Args extends unknown[] = []> {
+  private readonly listeners = new Set<(...args: Args) => void>();
+
+  add(listener: (...args: Args) => void): Subscription {
+    this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
+  }
+
+  emit(...args: Args): void {
+    for (const listener of [...this.listeners]) listener(...args);
+  }
+}

@@ -1,0 +1,53 @@
+import Constants from 'expo-constants';
+import { AsyncStorage } from 'expo-sqlite/kv-store';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { FakeDevice } from './FakeDevice';
+import { createTokenProvider } from '../src/app/services/device/createTokenProvider';
+import { createUuid } from '../src/app/services/device/createUuid';
+import { deviceClock } from '../src/app/services/device/deviceClock';
+import { deviceLifecycle } from '../src/app/services/device/deviceLifecycle';
+import { openSqliteConnection } from '../src/app/services/device/openSqliteConnection';
+import type { Services } from '../src/app/services/Services';
+
+const DEVELOPMENT_SERVER_PORT = Number(process.env.EXPO_PUBLIC_API_PORT ?? 8000);
+
+export interface DevEnvironment {
+  device: FakeDevice;
+  services: Services;
+}
+
+/** The server runs beside Metro, so a phone reaches it at the host that served the bundle. */
+function getServerUrl(): string {
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return `http://${host}:${DEVELOPMENT_SERVER_PORT}`;
+}
+
+/** Keeps a fake's state across a reload, as the operating system would. */
+async function persistStore<State>(key: string, store: StoreApi<State>): Promise<void> {
+  const storedJson = await AsyncStorage.getItemAsync(key);
+  if (storedJson) store.setState(JSON.parse(storedJson) as State);
+
+  let lastWrite = Promise.resolve();
+  store.subscribe((state) => {
+    lastWrite = lastWrite.then(() => AsyncStorage.setItemAsync(key, JSON.stringify(state)));
+  });
+}
+
+export async function createDevEnvironment(): Promise<DevEnvironment> {
+  const device = new FakeDevice(deviceClock, createUuid);
+  await persistStore('clock', device.clock.store);
+  await persistStore('blocker', device.blocker.store);
+  await persistStore('notifier', device.notifier.store);
+  await persistStore('api', device.api.store);
+  deviceLifecycle.addChangeListener(() =>
+    device.lifecycle.setForeground(deviceLifecycle.isForeground()),
+  );
+
+  const services = device.createServices({
+    baseUrl: getServerUrl(),
+    getInstallationToken: createTokenProvider(AsyncStorage),
+    openConnection: openSqliteConnection,
+  });
+  return { device, services };
+}
