@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { gradients, shadows, type ColorName, type GradientName } from '../theme/tokens';
-import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { gradients, shadows, type ColorName, type GradientName } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
 interface VariantSpec {
   fill?: ColorName;

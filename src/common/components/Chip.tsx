@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { tones, type ColorName } from '../theme/tokens';
-import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { tones, type ColorName } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
 const variants = {
   ...tones,

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { durationsMs, easeOut } from '../theme/motion';
 import { Text, type TextProps } from './Text';
+import { durationsMs, easeOut } from '../theme/motion';
 
 interface CountUpTextProps extends Omit<TextProps, 'children'> {
   value: number;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '../theme/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import type { Tone } from '../theme/tokens';
 
 interface EmptyStateProps {
   title: string;

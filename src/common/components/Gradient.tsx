@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { GradientFill } from './GradientFill';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { durationsMs } from '../theme/motion';
 import type { GradientName } from '../theme/tokens';
-import { GradientFill } from './GradientFill';
 
 interface GradientProps extends ViewProps {
   name: GradientName;

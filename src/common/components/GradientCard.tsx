@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { GradientName } from '../theme/tokens';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
+import type { GradientName } from '../theme/tokens';
 
 interface GradientCardProps {
   gradient: GradientName;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
 import { radii, tones, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Icon, type IconName } from './Icon';
 
 const sizes = {
   small: { side: 32, borderRadius: 10, iconSize: 19 },

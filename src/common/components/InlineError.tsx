@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 interface InlineErrorProps {
   message: string | undefined;

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '../hooks/useIsLargeText';
-import type { ColorName, Tone } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import type { ColorName, Tone } from '../theme/tokens';
 
 export interface ListRowContentProps {
   /** A string, or strings mixed with nested `Text`. The same goes for `subtitle`. */

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { RingArc } from './RingArc';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { durationsMs } from '../theme/motion';
 import type { ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { RingArc } from './RingArc';
 
 const RADIUS = 7.5;
 const STROKE_WIDTH = 4;

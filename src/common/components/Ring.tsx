@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { clamp, useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { AnimatedPath, RingArc } from './RingArc';
+import { createTickPaths } from './ringGeometry';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { durationsMs } from '../theme/motion';
 import { gradients, type GradientName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { AnimatedPath, RingArc } from './RingArc';
-import { createTickPaths } from './ringGeometry';
 
 const GLOW_WIDTH = 5;
 const TICK_GAP = 8;

@@ -4,9 +4,9 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { GradientName } from '../theme/tokens';
 import { GradientFill } from './GradientFill';
 import { ScreenStatusBar } from './ScreenStatusBar';
+import type { GradientName } from '../theme/tokens';
 
 const MARGIN = 16;
 const MIN_TOP_INSET = 8;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { durationsMs } from '../theme/motion';
 import { shadows } from '../theme/tokens';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   label: string;

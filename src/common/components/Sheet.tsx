@@ -10,9 +10,9 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Gradient } from './Gradient';
 import { durationsMs } from '../theme/motion';
 import type { GradientName } from '../theme/tokens';
-import { Gradient } from './Gradient';
 
 const MARGIN = 16;
 const SWIPE_THRESHOLD = 100;

@@ -2,11 +2,11 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
-import { fontFamilies, textPresets } from '../theme/typography';
-import { useTheme } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
+import { fontFamilies, textPresets } from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
 
 const INPUT_WIDTH = 60;
 

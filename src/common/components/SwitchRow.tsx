@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { ListRowContent, ROW_CLASS_NAME, type ListRowContentProps } from './ListRow';
+import { Touchable } from './Touchable';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { durationsMs } from '../theme/motion';
 import { shadows } from '../theme/tokens';
-import { ListRowContent, ROW_CLASS_NAME, type ListRowContentProps } from './ListRow';
-import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
 

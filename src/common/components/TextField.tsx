@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { fontFamilies, textPresets } from '../theme/typography';
-import { useTheme } from '../theme/useTheme';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
+import { fontFamilies, textPresets } from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
