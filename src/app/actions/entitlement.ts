@@ -1,6 +1,7 @@
 import type { ActionDependencies } from './dependencies';
 import type { ServerEntitlement } from '../api/entitlementApi';
 import { deletePendingReceipt, upsertEntitlement } from '../db/entitlement';
+import { runInTransaction } from '../db/preparedQueries';
 import type { Receipt } from '../lib/domain';
 
 export async function cacheEntitlement(
@@ -15,7 +16,7 @@ export async function acceptReceipt(
   receipt: Receipt,
   entitlement: ServerEntitlement,
 ): Promise<void> {
-  await deps.db.transaction(async (tx) => {
+  await runInTransaction(deps.db, async (tx) => {
     await cacheEntitlement({ ...deps, db: tx }, entitlement);
     await deletePendingReceipt(tx, receipt);
   });

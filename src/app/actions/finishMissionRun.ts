@@ -1,11 +1,12 @@
 import type { ActionDependencies } from './dependencies';
 import { commitMonitorReports } from './mergeSpendEntries';
 import { saveRunCheckpoint } from './missionRuns';
-import { syncBlocker } from './syncBlocker';
+import { syncBlocker, tryBlockerStep } from './syncBlocker';
 import type { Database } from '../db/database';
 import { listActiveEnrollments, updateEnrollment } from '../db/enrollments';
 import { appendCredit, getBankState } from '../db/ledger';
 import { findActiveRun, updateRun } from '../db/missionRuns';
+import { runInTransaction } from '../db/preparedQueries';
 import { getSettings } from '../db/settings';
 import { findOpenSession } from '../db/spendSessions';
 import { recordStreakDay } from '../db/streak';
@@ -30,9 +31,12 @@ export async function finishMissionRun(
     // The sync below acknowledges it, when the balance shows whether the bank is really empty.
     await blocker.stopMonitor('replaced');
     await commitMonitorReports(deps);
+  } else {
+    // A monitor can outlive a reset. Its minutes are not charged, so a failure must not stop earning.
+    await tryBlockerStep(() => blocker.stopMonitor('replaced'));
   }
 
-  const result = await db.transaction(async (tx): Promise<FinishRunResult> => {
+  const result = await runInTransaction(db, async (tx): Promise<FinishRunResult> => {
     const saved = await saveRunCheckpoint({ ...deps, db: tx }, runId, checkpoint);
     if (saved.outcome !== 'saved') return saved;
     if (!isTargetReached(saved.run, saved.run)) return { outcome: 'targetNotReached' };

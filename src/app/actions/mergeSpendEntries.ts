@@ -1,6 +1,7 @@
 import type { ActionDependencies } from './dependencies';
 import type { Database } from '../db/database';
 import { appendLedgerEntries, getBalance, listChargedMinuteIndexes } from '../db/ledger';
+import { runInTransaction } from '../db/preparedQueries';
 import { getSettings } from '../db/settings';
 import {
   addSessionUsage,
@@ -42,7 +43,7 @@ export async function commitMonitorReports({
   const reports = await blocker.drainSpendEntries();
   if (reports.length === 0) return reports;
 
-  await db.transaction(async (tx) => {
+  await runInTransaction(db, async (tx) => {
     for (const report of reports) await applyReport(tx, report);
   });
   return reports;

@@ -1,6 +1,7 @@
 import type { ActionDependencies } from './dependencies';
 import { findActiveRun, insertRun, updateRun } from '../db/missionRuns';
 import { findMission, updateMission } from '../db/missions';
+import { runInTransaction } from '../db/preparedQueries';
 import type { MissionRun, RunCheckpoint } from '../lib/domain';
 import { hasClockMovedBack, mergeCheckpoints } from '../lib/missionRun';
 
@@ -39,7 +40,7 @@ export async function startMissionRun(
     activeSeconds: 0,
     minutesAwarded: 0,
   };
-  await db.transaction(async (tx) => {
+  await runInTransaction(db, async (tx) => {
     await insertRun(tx, run);
     await updateMission(tx, missionId, { lastRunAt: now });
   });

@@ -1,6 +1,7 @@
 import type { ActionDependencies } from './dependencies';
 import { endSpendSession } from './endSpendSession';
 import { syncBlocker } from './syncBlocker';
+import { runInTransaction } from '../db/preparedQueries';
 import { getSettings, updateSelection, updateSettings } from '../db/settings';
 import type { Selection } from '../lib/domain';
 import { findSelectionProblem, type SelectionProblem } from '../lib/selection';
@@ -16,7 +17,7 @@ export async function saveSelection(
   if (selection?.selectionData !== settings.selection?.selectionData) {
     await endSpendSession(deps, 'manual');
   }
-  await deps.db.transaction(async (tx) => {
+  await runInTransaction(deps.db, async (tx) => {
     await updateSelection(tx, selection);
     // The selection is the last onboarding step before Home.
     await updateSettings(tx, { onboardingStep: 'templates' });

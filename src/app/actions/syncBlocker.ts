@@ -25,7 +25,7 @@ export async function syncBlocker(deps: ActionDependencies): Promise<void> {
 }
 
 /** Returns false on a Blocker failure, which the user sees as a status instead of an error. */
-async function tryBlockerStep(step: () => Promise<void>): Promise<boolean> {
+export async function tryBlockerStep(step: () => Promise<void>): Promise<boolean> {
   try {
     await step();
     return true;

@@ -1,4 +1,7 @@
+import { sql } from 'drizzle-orm';
+
 import type { Database } from './database';
+import { runInTransaction } from './preparedQueries';
 import { bank, ledgerEntries, spendSessions } from './schema/bank';
 import { challengeEnrollments } from './schema/challenges';
 import { missionRuns, missions, streakDays } from './schema/missions';
@@ -7,7 +10,7 @@ import { settings } from './schema/settings';
 
 export const SINGLE_ROW_ID = 1;
 
-// Referencing tables come first. `pendingReceipts` is absent: a paid purchase must still be verified.
+// `pendingReceipts` is absent: a paid purchase must still be verified.
 const RESETTABLE_TABLES = [
   spendSessions,
   ledgerEntries,
@@ -26,10 +29,16 @@ export async function insertDefaultRows(db: Database): Promise<void> {
 }
 
 export async function restoreDefaultRows(db: Database): Promise<void> {
-  await db.transaction(async (tx) => {
-    for (const table of RESETTABLE_TABLES) await tx.delete(table);
-    await insertDefaultRows(tx);
-  });
+  // With foreign keys on, SQLite deletes row by row, and copies nearly the whole file to its log.
+  await db.run(sql`pragma foreign_keys = off`);
+  try {
+    await runInTransaction(db, async (tx) => {
+      for (const table of RESETTABLE_TABLES) await tx.delete(table);
+      await insertDefaultRows(tx);
+    });
+  } finally {
+    await db.run(sql`pragma foreign_keys = on`);
+  }
 }
 
 export function requireSingleRow<Row>(rows: Row[], tableName: string): Row {

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { defineQuery } from './preparedQueries';
 import type { ChallengeEnrollment } from '../lib/domain';
 import { challengeEnrollments } from './schema/challenges';
 
@@ -8,12 +9,12 @@ const FINISHED_ENROLLMENT_LIMIT = 10;
 
 const isActive = isNull(challengeEnrollments.endedAt);
 
+const getActiveEnrollmentsQuery = defineQuery((db) =>
+  db.select().from(challengeEnrollments).where(isActive).orderBy(challengeEnrollments.deadline),
+);
+
 export function listActiveEnrollments(db: Database): Promise<ChallengeEnrollment[]> {
-  return db
-    .select()
-    .from(challengeEnrollments)
-    .where(isActive)
-    .orderBy(challengeEnrollments.deadline);
+  return getActiveEnrollmentsQuery(db).all();
 }
 
 export function listRecentlyFinishedEnrollments(db: Database): Promise<ChallengeEnrollment[]> {
@@ -40,9 +41,13 @@ export async function updateEnrollment(
   await db.update(challengeEnrollments).set(changes).where(eq(challengeEnrollments.id, id));
 }
 
-export async function failOverdueEnrollments(db: Database, now: number): Promise<void> {
-  await db
+const getFailOverdueQuery = defineQuery((db) =>
+  db
     .update(challengeEnrollments)
     .set({ status: 'failed', endedAt: sql`${challengeEnrollments.deadline}` })
-    .where(and(isActive, lte(challengeEnrollments.deadline, now)));
+    .where(and(isActive, lte(challengeEnrollments.deadline, sql.placeholder('now')))),
+);
+
+export async function failOverdueEnrollments(db: Database, now: number): Promise<void> {
+  await getFailOverdueQuery(db).run({ now });
 }

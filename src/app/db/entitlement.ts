@@ -2,12 +2,15 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { SINGLE_ROW_ID } from './defaultRows';
+import { defineQuery } from './preparedQueries';
 import type { Entitlement, Receipt } from '../lib/domain';
 import { isPremium } from '../lib/entitlement';
 import { entitlement, pendingReceipts } from './schema/premium';
 
+const getEntitlementQuery = defineQuery((db) => db.select().from(entitlement));
+
 export async function findEntitlement(db: Database): Promise<Entitlement | null> {
-  const [row] = await db.select().from(entitlement);
+  const [row] = await getEntitlementQuery(db).all();
   return row ?? null;
 }
 

@@ -2,6 +2,7 @@ import { and, eq, gte, lt, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { requireSingleRow } from './defaultRows';
+import { defineQuery } from './preparedQueries';
 import { getLocalDay } from '../lib/calendar';
 import type { BankState, Credit } from '../lib/credit';
 import type { Settings } from '../lib/domain';
@@ -18,8 +19,23 @@ interface CreditSource {
 // A literal instead of a bound parameter, so that SQLite can use the partial indexes.
 export const isNotSpendEntry = sql`${ledgerEntries.reason} <> 'spend'`;
 
+const getBankQuery = defineQuery((db) => db.select().from(bank));
+
+const getEarnedMinutesQuery = defineQuery((db) =>
+  db
+    .select({ minutes: sql<number | null>`sum(${ledgerEntries.delta})` })
+    .from(ledgerEntries)
+    .where(
+      and(
+        gte(ledgerEntries.at, sql.placeholder('start')),
+        lt(ledgerEntries.at, sql.placeholder('end')),
+        isNotSpendEntry,
+      ),
+    ),
+);
+
 export async function getBalance(db: Database): Promise<number> {
-  return requireSingleRow(await db.select().from(bank), 'bank').balance;
+  return requireSingleRow(await getBankQuery(db).all(), 'bank').balance;
 }
 
 export async function getBankState(
@@ -27,14 +43,7 @@ export async function getBankState(
   settings: Settings,
   now: number,
 ): Promise<BankState> {
-  const today = getLocalDay(now);
-  const [earned] = await db
-    .select({ minutes: sql<number | null>`sum(${ledgerEntries.delta})` })
-    .from(ledgerEntries)
-    .where(
-      and(gte(ledgerEntries.at, today.start), lt(ledgerEntries.at, today.end), isNotSpendEntry),
-    );
-
+  const [earned] = await getEarnedMinutesQuery(db).all({ ...getLocalDay(now) });
   return {
     balance: await getBalance(db),
     bankCap: settings.bankCap,
@@ -58,7 +67,7 @@ export async function appendCredit(
   source: CreditSource,
 ): Promise<void> {
   const entries: NewLedgerEntry[] = [
-    { ...source, delta: credit.creditedMinutes },
+    { ...source, delta: credit.creditedMinutes, earnedMinutes: credit.earnedMinutes },
     { ...source, delta: -credit.trimmedMinutes, reason: 'cap_trim' },
   ];
   await appendLedgerEntries(

@@ -1,8 +1,9 @@
-import { and, desc, eq, gt, lt, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { isNotSpendEntry } from './ledger';
-import type { PageRequest } from './pagination';
+import { FIRST_PAGE_CURSOR, type PageRequest } from './pagination';
+import { defineQuery } from './preparedQueries';
 import {
   isCreditLine,
   selectBalanceSources,
@@ -13,8 +14,24 @@ import { ledgerEntries, spendSessions } from './schema/bank';
 import { challengeEnrollments } from './schema/challenges';
 import { missionRuns } from './schema/missions';
 
+type EntryLineReader = (db: Database, page: PageRequest) => Promise<LedgerLine[]>;
+
+const listEntryLines = defineEntryLineReader(isNotSpendEntry);
+// A literal instead of a bound parameter, so that SQLite can use the partial index.
+const listEarningLines = defineEntryLineReader(sql`${ledgerEntries.earnedMinutes} > 0`);
+
+const getSessionLinesQuery = defineQuery((db) =>
+  db
+    .select({ entryId: ledgerEntries.id, at: ledgerEntries.at, session: spendSessions })
+    .from(spendSessions)
+    .innerJoin(ledgerEntries, eq(ledgerEntries.id, spendSessions.lastEntryId))
+    .where(lt(spendSessions.lastEntryId, sql.placeholder('before')))
+    .orderBy(desc(spendSessions.lastEntryId))
+    .limit(sql.placeholder('limit')),
+);
+
 export async function listLedgerLines(db: Database, page: PageRequest): Promise<LedgerLine[]> {
-  const entryLines = await listEntryLines(db, lt(ledgerEntries.id, page.before), page.limit);
+  const entryLines = await listEntryLines(db, page);
   const sessionLines = await listSessionLines(db, page);
   return [...entryLines, ...sessionLines]
     .sort((first, second) => second.entryId - first.entryId)
@@ -24,65 +41,52 @@ export async function listLedgerLines(db: Database, page: PageRequest): Promise<
 export async function listBalanceSources(db: Database, balance: number): Promise<CreditLine[]> {
   if (balance === 0) return [];
 
-  const hasEarnedMinutes = and(
-    gt(ledgerEntries.delta, 0),
-    or(gt(missionRuns.minutesAwarded, 0), gt(challengeEnrollments.minutesAwarded, 0)),
-  );
   // Each of these credits earned at least one minute, so `balance` rows are enough.
-  const lines = await listEntryLines(db, hasEarnedMinutes, balance);
+  const lines = await listEarningLines(db, { before: FIRST_PAGE_CURSOR, limit: balance });
   return selectBalanceSources(lines.filter(isCreditLine), balance);
 }
 
-async function listEntryLines(
-  db: Database,
-  filter: SQL | undefined,
-  limit: number,
-): Promise<LedgerLine[]> {
-  const rows = await db
-    .select({
-      entryId: ledgerEntries.id,
-      at: ledgerEntries.at,
-      delta: ledgerEntries.delta,
-      reason: ledgerEntries.reason,
-      run: {
-        name: missionRuns.name,
-        category: missionRuns.category,
-        targetReps: missionRuns.targetReps,
-        activeSeconds: missionRuns.activeSeconds,
-        minutesAwarded: missionRuns.minutesAwarded,
-      },
-      enrollment: {
-        challengeId: challengeEnrollments.challengeId,
-        minutesAwarded: challengeEnrollments.minutesAwarded,
-      },
-    })
-    .from(ledgerEntries)
-    .leftJoin(missionRuns, eq(missionRuns.id, ledgerEntries.refId))
-    .leftJoin(challengeEnrollments, eq(challengeEnrollments.id, ledgerEntries.refId))
-    .where(and(isNotSpendEntry, filter))
-    .orderBy(desc(ledgerEntries.id))
-    .limit(limit);
-
-  return rows.map(({ entryId, at, delta, reason, run, enrollment }): LedgerLine => {
-    if (reason === 'cap_trim') return { entryId, at, delta, reason };
-    if (reason === 'mission' && run) {
-      return { entryId, at, delta, reason, run, earnedMinutes: run.minutesAwarded };
-    }
-    if (reason === 'challenge_bonus' && enrollment) {
-      const { challengeId, minutesAwarded } = enrollment;
-      return { entryId, at, delta, reason, challengeId, earnedMinutes: minutesAwarded };
-    }
-    throw new Error(`Ledger entry ${entryId} with reason ${reason} references no row`);
-  });
+async function listSessionLines(db: Database, page: PageRequest): Promise<LedgerLine[]> {
+  const rows = await getSessionLinesQuery(db).all({ ...page });
+  return rows.map((row) => ({ ...row, reason: 'spend', delta: -row.session.minutesUsed }));
 }
 
-async function listSessionLines(db: Database, page: PageRequest): Promise<LedgerLine[]> {
-  const rows = await db
-    .select({ entryId: ledgerEntries.id, at: ledgerEntries.at, session: spendSessions })
-    .from(spendSessions)
-    .innerJoin(ledgerEntries, eq(ledgerEntries.id, spendSessions.lastEntryId))
-    .where(lt(spendSessions.lastEntryId, page.before))
-    .orderBy(desc(spendSessions.lastEntryId))
-    .limit(page.limit);
-  return rows.map((row) => ({ ...row, reason: 'spend', delta: -row.session.minutesUsed }));
+function defineEntryLineReader(filter: SQL): EntryLineReader {
+  const getQuery = defineQuery((db) =>
+    db
+      .select({
+        entryId: ledgerEntries.id,
+        at: ledgerEntries.at,
+        delta: ledgerEntries.delta,
+        reason: ledgerEntries.reason,
+        earnedMinutes: ledgerEntries.earnedMinutes,
+        challengeId: challengeEnrollments.challengeId,
+        run: {
+          name: missionRuns.name,
+          category: missionRuns.category,
+          targetReps: missionRuns.targetReps,
+          activeSeconds: missionRuns.activeSeconds,
+        },
+      })
+      .from(ledgerEntries)
+      .leftJoin(missionRuns, eq(missionRuns.id, ledgerEntries.refId))
+      .leftJoin(challengeEnrollments, eq(challengeEnrollments.id, ledgerEntries.refId))
+      .where(and(filter, lt(ledgerEntries.id, sql.placeholder('before'))))
+      .orderBy(desc(ledgerEntries.id))
+      .limit(sql.placeholder('limit')),
+  );
+
+  return async (db, page) => {
+    const rows = await getQuery(db).all({ ...page });
+    return rows.map(
+      ({ entryId, at, delta, reason, earnedMinutes, challengeId, run }): LedgerLine => {
+        if (reason === 'cap_trim') return { entryId, at, delta, reason };
+        if (reason === 'mission' && run) return { entryId, at, delta, reason, run, earnedMinutes };
+        if (reason === 'challenge_bonus' && challengeId) {
+          return { entryId, at, delta, reason, challengeId, earnedMinutes };
+        }
+        throw new Error(`Ledger entry ${entryId} with reason ${reason} references no row`);
+      },
+    );
+  };
 }

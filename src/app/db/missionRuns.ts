@@ -1,11 +1,16 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { defineQuery } from './preparedQueries';
 import type { MissionRun } from '../lib/domain';
 import { missionRuns } from './schema/missions';
 
+const getActiveRunQuery = defineQuery((db) =>
+  db.select().from(missionRuns).where(eq(missionRuns.status, 'running')),
+);
+
 export async function findActiveRun(db: Database): Promise<MissionRun | null> {
-  const [run] = await db.select().from(missionRuns).where(eq(missionRuns.status, 'running'));
+  const [run] = await getActiveRunQuery(db).all();
   return run ?? null;
 }
 

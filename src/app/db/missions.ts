@@ -1,6 +1,7 @@
 import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { defineQuery } from './preparedQueries';
 import type { Mission } from '../lib/domain';
 import { missions } from './schema/missions';
 
@@ -14,13 +15,17 @@ export function listMissions(db: Database): Promise<Mission[]> {
 }
 
 /** SQLite sorts null last in descending order, so unused missions fill the remainder. */
-export function listQuickStartMissions(db: Database): Promise<Mission[]> {
-  return db
+const getQuickStartQuery = defineQuery((db) =>
+  db
     .select()
     .from(missions)
     .where(isNotDeleted)
     .orderBy(desc(missions.lastRunAt), insertionOrder)
-    .limit(QUICK_START_MISSION_COUNT);
+    .limit(QUICK_START_MISSION_COUNT),
+);
+
+export function listQuickStartMissions(db: Database): Promise<Mission[]> {
+  return getQuickStartQuery(db).all();
 }
 
 export async function findMission(db: Database, id: string): Promise<Mission | null> {

@@ -1,12 +1,15 @@
 import type { Database } from './database';
 import { requireSingleRow } from './defaultRows';
+import { defineQuery } from './preparedQueries';
 import type { Selection, Settings } from '../lib/domain';
 import { settings } from './schema/settings';
 
 const EMPTY_SELECTION = { selectionData: null, appCount: 0, categoryCount: 0, webDomainCount: 0 };
 
+const getSettingsQuery = defineQuery((db) => db.select().from(settings));
+
 export async function getSettings(db: Database): Promise<Settings> {
-  const row = requireSingleRow(await db.select().from(settings), 'settings');
+  const row = requireSingleRow(await getSettingsQuery(db).all(), 'settings');
   const { selectionData, appCount, categoryCount, webDomainCount } = row;
   return {
     blockingAuthorized: row.blockingAuthorized,

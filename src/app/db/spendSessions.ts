@@ -2,18 +2,23 @@ import { desc, eq, lt, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { FIRST_PAGE_CURSOR, type PageRequest } from './pagination';
+import { defineQuery } from './preparedQueries';
 import type { SessionEndReason, SpendSession } from '../lib/domain';
 import { ledgerEntries, spendSessions } from './schema/bank';
 
 export type ListedSession = SpendSession & { sequence: number };
 
-export function listSessions(db: Database, page: PageRequest): Promise<ListedSession[]> {
-  return db
+const getSessionsQuery = defineQuery((db) =>
+  db
     .select()
     .from(spendSessions)
-    .where(lt(spendSessions.sequence, page.before))
+    .where(lt(spendSessions.sequence, sql.placeholder('before')))
     .orderBy(desc(spendSessions.sequence))
-    .limit(page.limit);
+    .limit(sql.placeholder('limit')),
+);
+
+export function listSessions(db: Database, page: PageRequest): Promise<ListedSession[]> {
+  return getSessionsQuery(db).all({ ...page });
 }
 
 export async function findLatestSession(db: Database): Promise<SpendSession | null> {

@@ -1,18 +1,23 @@
-import { and, between, desc, eq, gt } from 'drizzle-orm';
+import { and, between, desc, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { defineQuery } from './preparedQueries';
 import { getLocalDayNumber } from '../lib/calendar';
 import { streakDays } from './schema/missions';
 
 type StreakDay = typeof streakDays.$inferSelect;
 
-async function findTodayOrYesterday(db: Database, today: number): Promise<StreakDay | null> {
-  const [day] = await db
+const getLastDayQuery = defineQuery((db) =>
+  db
     .select()
     .from(streakDays)
-    .where(between(streakDays.dayNumber, today - 1, today))
+    .where(between(streakDays.dayNumber, sql.placeholder('yesterday'), sql.placeholder('today')))
     .orderBy(desc(streakDays.dayNumber))
-    .limit(1);
+    .limit(1),
+);
+
+async function findTodayOrYesterday(db: Database, today: number): Promise<StreakDay | null> {
+  const [day] = await getLastDayQuery(db).all({ yesterday: today - 1, today });
   return day ?? null;
 }
 

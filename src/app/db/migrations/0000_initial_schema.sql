@@ -11,16 +11,19 @@ CREATE TABLE `ledger_entries` (
 	`delta` integer NOT NULL,
 	`reason` text NOT NULL,
 	`ref_id` text NOT NULL,
+	`earned_minutes` integer DEFAULT 0 NOT NULL,
 	`monitor_id` text,
 	`minute_index` integer,
 	CONSTRAINT "ledger_entries_reason" CHECK("ledger_entries"."reason" in ('mission', 'challenge_bonus', 'spend', 'cap_trim')),
 	CONSTRAINT "ledger_entries_delta" CHECK(case "ledger_entries"."reason" when 'spend' then "ledger_entries"."delta" = -1 when 'cap_trim' then "ledger_entries"."delta" < 0 else "ledger_entries"."delta" > 0 end),
-	CONSTRAINT "ledger_entries_spend_key" CHECK(("ledger_entries"."reason" = 'spend') = ("ledger_entries"."monitor_id" is not null and "ledger_entries"."minute_index" is not null))
+	CONSTRAINT "ledger_entries_spend_key" CHECK(("ledger_entries"."reason" = 'spend') = ("ledger_entries"."monitor_id" is not null and "ledger_entries"."minute_index" is not null)),
+	CONSTRAINT "ledger_entries_earned_minutes" CHECK("ledger_entries"."earned_minutes" between 0 and max("ledger_entries"."delta", 0))
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `ledger_entries_one_charge` ON `ledger_entries` (`monitor_id`,`minute_index`);--> statement-breakpoint
 CREATE UNIQUE INDEX `ledger_entries_one_credit` ON `ledger_entries` (`ref_id`,`reason`) WHERE "ledger_entries"."reason" <> 'spend';--> statement-breakpoint
 CREATE INDEX `ledger_entries_except_spend` ON `ledger_entries` (`id`) WHERE "ledger_entries"."reason" <> 'spend';--> statement-breakpoint
+CREATE INDEX `ledger_entries_with_earned_minutes` ON `ledger_entries` (`id`) WHERE "ledger_entries"."earned_minutes" > 0;--> statement-breakpoint
 CREATE INDEX `ledger_entries_by_time` ON `ledger_entries` (`at`,`reason`,`delta`);--> statement-breakpoint
 CREATE TABLE `spend_sessions` (
 	`sequence` integer PRIMARY KEY NOT NULL,

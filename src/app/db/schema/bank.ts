@@ -27,6 +27,8 @@ export const ledgerEntries = sqliteTable(
     reason: text('reason', { enum: LEDGER_REASONS }).notNull(),
     /** The id of a mission run, an enrollment or a spend session. A trim has its credit's. */
     refId: text('ref_id').notNull(),
+    /** On a credit, `delta` minus its trim. It lets an index skip the credits that added nothing. */
+    earnedMinutes: integer('earned_minutes').notNull().default(0),
     monitorId: text('monitor_id'),
     minuteIndex: integer('minute_index'),
   },
@@ -40,6 +42,10 @@ export const ledgerEntries = sqliteTable(
       'ledger_entries_spend_key',
       sql`(${table.reason} = 'spend') = (${table.monitorId} is not null and ${table.minuteIndex} is not null)`,
     ),
+    check(
+      'ledger_entries_earned_minutes',
+      sql`${table.earnedMinutes} between 0 and max(${table.delta}, 0)`,
+    ),
     uniqueIndex('ledger_entries_one_charge').on(table.monitorId, table.minuteIndex),
     uniqueIndex('ledger_entries_one_credit')
       .on(table.refId, table.reason)
@@ -47,6 +53,9 @@ export const ledgerEntries = sqliteTable(
     index('ledger_entries_except_spend')
       .on(table.id)
       .where(sql`${table.reason} <> 'spend'`),
+    index('ledger_entries_with_earned_minutes')
+      .on(table.id)
+      .where(sql`${table.earnedMinutes} > 0`),
     index('ledger_entries_by_time').on(table.at, table.reason, table.delta),
   ],
 );
