@@ -33,6 +33,7 @@ export { Touchable, type TouchableProps } from './components/Touchable';
 export { useAnimatedNumber } from './hooks/useAnimatedNumber';
 export { useAnnouncement } from './hooks/useAnnouncement';
 export { useIsLargeText } from './hooks/useIsLargeText';
+export { useScreenSize } from './hooks/useScreenSize';
 export { durationsMs } from './theme/motion';
 export {
   gradients,

@@ -73,7 +73,7 @@ export function useSelectionDraft(onSaved?: () => void): SelectionDraft {
   const pick = useOperation(async () => {
     try {
       // Access can be lost while this screen is open, or between onboarding and a restart.
-      if (hasPickerFailed) await requestAccess(services.blocker);
+      if (hasPickerFailed) await requestScreenTimeAccess(services.blocker);
       const picked = await services.blocker.presentPicker(selection?.selectionData ?? null);
       if (picked) setSelection(picked);
       setHasPickerFailed(false);

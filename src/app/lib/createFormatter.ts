@@ -36,9 +36,6 @@ export function createFormatter(
     return (time) => (format ??= new Intl.DateTimeFormat(localeTag, options)).format(time);
   }
 
-  const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
-  if (uses24HourClock !== null) timeOptions.hourCycle = uses24HourClock ? 'h23' : 'h12';
-
   const formatLongWeekday = createDateFormat({ weekday: 'long' });
   const formatWeekdayAndDate = createDateFormat({
     weekday: 'short',
@@ -79,7 +76,7 @@ export function createFormatter(
   }
 
   return {
-    formatTime: createDateFormat(timeOptions),
+    formatTime: createDateFormat(getTimeOptions(uses24HourClock)),
     formatWeekday: createDateFormat({ weekday: 'short' }),
     formatShortDate: createDateFormat({ day: 'numeric', month: 'short' }),
     formatWeekdayAndDate,
@@ -98,6 +95,13 @@ export function createFormatter(
 export function formatCountdown(totalSeconds: number): string {
   const [minutes, seconds] = divide(totalSeconds, secondsInMinute);
   return `${minutes}:${String(seconds).padStart(2, '0')}`;
+}
+
+function getTimeOptions(uses24HourClock: boolean | null): Intl.DateTimeFormatOptions {
+  if (uses24HourClock === null) return { timeStyle: 'short' };
+  return uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
 function divide(dividend: number, divisor: number): [quotient: number, remainder: number] {

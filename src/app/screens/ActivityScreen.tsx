@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, EmptyState, Screen } from '../../common/ui';
 import { ActivityRow } from '../components/ledger/ActivityRow';
@@ -17,6 +18,7 @@ function isOnAnotherDay(line: LedgerLine, neighbor: LedgerLine | undefined): boo
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const openTab = useOpenTab();
   const query = useLedgerLines();
   const lines = query.data;
@@ -27,7 +29,11 @@ export function ActivityScreen(): ReactElement {
         testID="activity-list"
         data={lines}
         keyExtractor={(line) => String(line.entryId)}
-        contentContainerClassName="grow px-4 pb-4"
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingHorizontal: 16,
+          paddingBottom: insets.bottom + 16,
+        }}
         initialNumToRender={12}
         onEndReached={query.loadNextPage}
         renderItem={({ item, index }) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmationSheet, Screen } from '../../common/ui';
+import { Button, ConfirmationSheet, Screen, useScreenSize } from '../../common/ui';
 import { CategoryField } from '../components/editor/CategoryField';
 import { EffortFields } from '../components/editor/EffortFields';
 import { NameField } from '../components/editor/NameField';
@@ -13,6 +13,11 @@ export function MissionEditorScreen({ route }: ScreenProps<'MissionEditor'>): Re
   const { t } = useTranslation();
   const { mission } = route.params;
   const { control, save, deletion, discard } = useMissionEditor(mission);
+  // Above the keyboard, a short screen has room for Save only.
+  const { isShort } = useScreenSize();
+  const deleteButton = mission && (
+    <Button label={t('missions.editor.delete')} variant="dangerText" onPress={deletion.open} />
+  );
 
   return (
     <Screen
@@ -24,19 +29,14 @@ export function MissionEditorScreen({ route }: ScreenProps<'MissionEditor'>): Re
       footer={
         <>
           <Button label={t('common.save')} onPress={() => save.run()} />
-          {mission && (
-            <Button
-              label={t('missions.editor.delete')}
-              variant="dangerText"
-              onPress={deletion.open}
-            />
-          )}
+          {!isShort && deleteButton}
         </>
       }
     >
       <NameField control={control} />
       <CategoryField control={control} />
       <EffortFields control={control} />
+      {isShort && deleteButton}
       <ConfirmationSheet
         {...deletion.sheetProps}
         icon="trash-can-outline"

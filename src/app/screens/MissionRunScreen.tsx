@@ -50,10 +50,9 @@ export function MissionRunScreen({ route }: ScreenProps<'MissionRun'>): ReactEle
       {isAbandonedByClock ? (
         <AbandonedRunNotice />
       ) : (
-        <View className="grow items-center gap-3">
-          <View className="max-h-4 grow" />
+        <View className="grow items-center justify-center gap-3">
           <RunTitle run={run} />
-          <View className="max-h-[360px] grow items-center justify-center">
+          <View className="max-h-[348px] grow items-center justify-center">
             <RunRing run={run} tracker={tracker} />
           </View>
           <RunGuidance run={run} tracker={tracker} />

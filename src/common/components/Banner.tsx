@@ -13,7 +13,7 @@ const bannerTones = {
   info: { className: 'bg-brand-tint', color: 'brand', buttonVariant: 'primary' },
 } as const;
 
-const MIN_TEXT_WIDTH = 150;
+const MIN_TEXT_WIDTH = 120;
 
 interface BannerProps {
   tone: keyof typeof bannerTones;

@@ -80,7 +80,7 @@ export function ListRow({
   'aria-label': spokenLabel,
   ...contentProps
 }: ListRowProps): ReactElement {
-  const className = `${ROW_CLASS_NAME} shrink grow basis-40`;
+  const className = `${ROW_CLASS_NAME} shrink grow ${contentProps.icon ? 'basis-40' : 'basis-28'}`;
   const content = (
     <>
       <ListRowContent {...contentProps} />

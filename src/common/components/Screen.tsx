@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { StatusBarStyle } from 'expo-status-bar';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill } from './GradientFill';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ScreenStatusBar } from './ScreenStatusBar';
 import type { GradientName } from '../theme/tokens';
 
@@ -21,7 +22,7 @@ interface ScreenProps {
   footer?: ReactNode;
   floatingAction?: ReactNode;
   gradient?: GradientName;
-  /** Pass false when the body is a virtualized list. */
+  /** Pass false when the body is a virtualized list, which then applies the bottom inset itself. */
   scrollable?: boolean;
   /** Pass false to remove the body's side margins. */
   padded?: boolean;
@@ -63,19 +64,16 @@ export function Screen({
         {header}
         <View className="flex-1">
           {scrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName={`grow ${bodyClassName}`}
-              contentContainerStyle={{
+            <KeyboardAwareScrollView
+              contentClassName={bodyClassName}
+              contentStyle={{
                 paddingBottom: bodyInset + (floatingAction ? FLOATING_ACTION_CLEARANCE : MARGIN),
               }}
             >
               {children}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
-            <View className={`flex-1 ${bodyClassName}`} style={{ paddingBottom: bodyInset }}>
-              {children}
-            </View>
+            <View className={`flex-1 ${bodyClassName}`}>{children}</View>
           )}
           {Boolean(floatingAction) && (
             <View

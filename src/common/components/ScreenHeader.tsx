@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useScreenSize } from '../hooks/useScreenSize';
 import type { LabeledAction } from '../types';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, back, right }: ScreenHeaderProps): ReactElement {
+  const stackPreset = useScreenSize().isNarrow ? 'button' : 'heading';
   return (
     // `right` wraps below a long title instead of breaking a word in it.
     <View
@@ -20,7 +22,7 @@ export function ScreenHeader({ title, back, right }: ScreenHeaderProps): ReactEl
     >
       <View className="min-h-11 max-w-full grow flex-row items-center gap-3">
         {back && <IconButton icon="chevron-left" label={back.label} onPress={back.onPress} />}
-        <Text heading preset={back ? 'heading' : 'title'} className="shrink">
+        <Text heading preset={back ? stackPreset : 'title'} className="shrink">
           {title}
         </Text>
       </View>

@@ -31,6 +31,8 @@ export interface SheetProps {
   /** Drawn on `headerGradient`, above the children. */
   header?: ReactNode;
   headerGradient?: GradientName;
+  /** A change scrolls the sheet back to its top, for content that replaces other content. */
+  contentKey?: string;
   children: ReactNode;
 }
 
@@ -45,36 +47,34 @@ function SheetBody({
   const overflows = Math.round(contentHeight) > Math.round(viewportHeight) + 1;
 
   return (
-    <>
-      <ScrollView
-        className="grow-0"
-        bounces={false}
-        scrollEnabled={overflows}
-        keyboardShouldPersistTaps="handled"
-        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
-      >
-        {/* Claiming the touch keeps the modal's swipe gesture from blocking the scroll. */}
-        <View onStartShouldSetResponder={overflows ? () => true : undefined}>
-          {Boolean(header) && (
-            <Gradient name={headerGradient} className="px-5 pb-5 pt-4">
-              {header}
-            </Gradient>
-          )}
-          <View
-            className={`px-4 ${header ? 'pt-4' : 'pt-9'}`}
-            style={{ paddingBottom: bottomPadding }}
-          >
-            {children}
-          </View>
-        </View>
-      </ScrollView>
-      <View className="absolute top-0 h-8 w-40 items-center self-center pt-3">
+    <ScrollView
+      className="grow-0"
+      bounces={false}
+      scrollEnabled={overflows}
+      keyboardShouldPersistTaps="handled"
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+    >
+      {/* Claiming the touch keeps the modal's swipe gesture from blocking the scroll. */}
+      <View onStartShouldSetResponder={overflows ? () => true : undefined}>
+        {Boolean(header) && (
+          <Gradient name={headerGradient} className="px-5 pb-5 pt-4">
+            {header}
+          </Gradient>
+        )}
         <View
-          className={`h-[5px] w-10 rounded-full ${header ? 'bg-white/40' : 'bg-control-track'}`}
-        />
+          className={`px-4 ${header ? 'pt-4' : 'pt-9'}`}
+          style={{ paddingBottom: bottomPadding }}
+        >
+          {children}
+        </View>
+        <View className="absolute top-0 h-8 w-40 items-center self-center pt-3">
+          <View
+            className={`h-[5px] w-10 rounded-full ${header ? 'bg-white/40' : 'bg-control-track'}`}
+          />
+        </View>
       </View>
-    </>
+    </ScrollView>
   );
 }
 
@@ -84,6 +84,7 @@ export function Sheet({
   onClose,
   onHidden,
   dismissible = true,
+  contentKey,
   ...bodyProps
 }: SheetProps): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -132,7 +133,7 @@ export function Sheet({
           onAccessibilityEscape={handleDismiss}
           className="shrink overflow-hidden rounded-t-sheet bg-sheet"
         >
-          <SheetBody {...bodyProps} />
+          <SheetBody key={contentKey} {...bodyProps} />
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -50,7 +50,12 @@ function ToastCard({ tone, icon, title, message, action }: ToastOptions): ReactE
       className="mx-4 flex-row flex-wrap items-center justify-end gap-3 self-stretch rounded-card bg-surface-raised px-3.5 py-3"
       style={{ boxShadow: shadows.overlay }}
     >
-      <View accessible role="alert" className="shrink grow basis-48 flex-row items-center gap-3">
+      {/* The toast covers the header, so a tap dismisses it. */}
+      <Pressable
+        role="alert"
+        onPress={hideToast}
+        className="shrink grow basis-48 flex-row items-center gap-3"
+      >
         <IconTile icon={icon ?? defaultIcons[tone] ?? 'information-outline'} tone={tone} />
         <View className="flex-1">
           <Text weight="bold">{title}</Text>
@@ -60,7 +65,7 @@ function ToastCard({ tone, icon, title, message, action }: ToastOptions): ReactE
             </Text>
           )}
         </View>
-      </View>
+      </Pressable>
       {action && (
         <Button
           label={action.label}

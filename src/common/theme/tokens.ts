@@ -10,12 +10,12 @@ const fixedColors = {
   dangerFill: '#C42323',
   chartPrimary: '#1F74FF',
   chartSecondary: '#F08A24',
-  backdrop: '#050812A3',
 };
 
 export const lightColors = {
   ...fixedColors,
   background: '#F2F4F8',
+  backdrop: '#050812A3',
   sheet: '#F2F4F8',
   surface: '#FFFFFF',
   surfaceTint: '#E8ECF4',
@@ -47,7 +47,8 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   ...fixedColors,
   background: '#080C16',
-  sheet: '#0E1422',
+  backdrop: '#000000C2',
+  sheet: '#0F1626',
   surface: '#151B2B',
   surfaceTint: '#222A3E',
   surfaceRaised: '#313A54',

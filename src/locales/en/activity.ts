@@ -6,7 +6,7 @@ export const activity = {
   bonus: 'Challenge bonus',
   blockedApps: 'Blocked apps',
   bankFull: 'Bank was full',
-  bankLimit: 'Holds up to {{minutes}} min',
+  bankLimit: 'The bank holds up to {{minutes}} min',
   bankLimitInline: 'holds up to {{minutes}} min',
   openSession: '{{start}} – now',
 };

@@ -12,17 +12,17 @@ export const blocking = {
       'Upfront checks which app is on screen, also while Upfront is closed, to show the lock and count your minutes. This never leaves your phone.',
     usageAccess: {
       title: 'Usage access',
-      message: 'Sees when a blocked app is open',
+      message: 'Sees which app is open',
       action: 'Agree and allow usage access',
     },
     overlay: {
       title: 'Display over other apps',
-      message: 'Shows the lock over a blocked app',
-      action: 'Allow display over other apps',
+      message: 'Covers a blocked app',
+      action: 'Allow display over apps',
     },
     step: '{{number}}. {{title}}',
     allowed: 'Allowed',
-    hint: 'In the page that opens, turn on Upfront, then come back.',
+    hint: 'On the next page, turn on Upfront and come back.',
   },
   causes: {
     unavailable: 'This device can’t block apps. You can still earn.',
@@ -44,7 +44,7 @@ export const blocking = {
     categories: 'Categories',
     websites: 'Websites',
     privacy: 'This list never leaves your phone.',
-    emptyHint: 'Choose at least one to save. This list never leaves your phone.',
+    emptyHint: 'Choose at least one. The list stays on your phone.',
     change: 'Change selection',
     overLimitTitle: 'Too many selected',
     overLimitMessage:

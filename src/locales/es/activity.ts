@@ -8,7 +8,7 @@ export const activity: typeof english = {
   bonus: 'Bono de reto',
   blockedApps: 'Apps bloqueadas',
   bankFull: 'Banco lleno',
-  bankLimit: 'Guarda hasta {{minutes}} min',
+  bankLimit: 'El banco guarda hasta {{minutes}} min',
   bankLimitInline: 'guarda hasta {{minutes}} min',
   openSession: '{{start}} – ahora',
 };

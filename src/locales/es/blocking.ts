@@ -47,7 +47,7 @@ export const blocking: typeof english = {
     categories: 'Categorías',
     websites: 'Sitios web',
     privacy: 'Esta lista nunca sale de tu teléfono.',
-    emptyHint: 'Elige al menos una para guardar. Esta lista nunca sale de tu teléfono.',
+    emptyHint: 'Elige al menos una. La lista no sale del teléfono.',
     change: 'Cambiar selección',
     overLimitTitle: 'Has elegido demasiadas',
     overLimitMessage:

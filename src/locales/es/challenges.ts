@@ -19,10 +19,10 @@ export const challenges: typeof english = {
   titles: {
     movement3In2: '3 misiones de movimiento en 2 días',
     movement5In3: '5 misiones de movimiento en 3 días',
-    reset4In2: '4 pausas en 2 días',
+    reset4In2: '4 respiros en 2 días',
     any3In1: '3 misiones en 1 día',
     body10In7: '10 misiones de cuerpo en 7 días',
-    reset10In5: '10 pausas en 5 días',
+    reset10In5: '10 respiros en 5 días',
     movement12In7: '12 misiones de movimiento en 7 días',
     any30In14: '30 misiones en 14 días',
   },

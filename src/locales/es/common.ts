@@ -26,6 +26,6 @@ export const common: typeof english = {
   decrease: 'Reducir {{field}}',
   increase: 'Aumentar {{field}}',
   rangeError: 'Escribe un número entero entre {{min}} y {{max}}.',
-  categories: { movement: 'Movimiento', reset: 'Pausa', body: 'Cuerpo' },
+  categories: { movement: 'Movimiento', reset: 'Respiro', body: 'Cuerpo' },
   tabs: { Home: 'Inicio', Missions: 'Misiones', Stats: 'Progreso', Challenges: 'Retos' },
 };

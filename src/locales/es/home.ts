@@ -27,12 +27,14 @@ export const home: typeof english = {
   twoSources: '{{first}} y {{second}}',
   moreSources: '{{first}} y {{count}} más',
   lockReasons: { expired_day: 'Bloqueado a medianoche', interrupted: 'Tu sesión se interrumpió' },
-  interruptionCause: 'Un reinicio, un cambio de hora o la pérdida del acceso terminan la sesión.',
+  interruptionCause:
+    'Puede pasar por un reinicio, un cambio de hora, la pérdida del acceso o un fallo del sistema.',
   minutesKept: 'Conservas los minutos que no usaste.',
   earnedToday: 'Ganado hoy',
   earnedOfCap: '{{earned}} de {{cap}} min',
   capReached: 'Límite diario alcanzado. Las misiones siguen contando para tu racha y tus retos.',
   quickStart: 'Inicio rápido',
   allMissions: 'Ver todas',
-  templatesHint: 'Misiones listas para ganar tus primeros minutos',
+  pickTemplate: 'Elige una plantilla',
+  templatesHint: 'Misiones listas para empezar',
 };

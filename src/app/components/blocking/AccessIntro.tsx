@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { IconTile, Text, type IconName, type Tone } from '../../../common/ui';
-
-const MIN_HEIGHT_FOR_HERO_ICON = 700;
+import { IconTile, Text, type IconName, type Tone, useScreenSize } from '../../../common/ui';
 
 interface AccessIntroProps {
   icon: IconName;
@@ -13,14 +11,18 @@ interface AccessIntroProps {
 }
 
 export function AccessIntro({ icon, tone, title, message }: AccessIntroProps): ReactElement {
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_HERO_ICON;
+  const { isShort } = useScreenSize();
   return (
-    <View className="mb-6 items-center pt-4">
-      <IconTile icon={icon} tone={tone} size={isTall ? 'hero' : 'large'} />
-      <Text heading preset={isTall ? 'title' : 'heading'} className="mt-5 text-center">
+    <View className={`items-center pt-4 ${isShort ? 'mb-4 gap-1.5' : 'mb-6 gap-2.5'}`}>
+      <IconTile icon={icon} tone={tone} size={isShort ? 'medium' : 'hero'} />
+      <Text
+        heading
+        preset={isShort ? 'heading' : 'title'}
+        className={`text-center ${isShort ? '' : 'mt-2.5'}`}
+      >
         {title}
       </Text>
-      <Text color="muted" className="mt-2.5 text-center">
+      <Text preset={isShort ? 'caption' : 'body'} color="muted" className="text-center">
         {message}
       </Text>
     </View>

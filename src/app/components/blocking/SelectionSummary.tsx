@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Gradient, ListGroup, ListRow, Text } from '../../../common/ui';
+import { Gradient, ListGroup, ListRow, Text, useScreenSize } from '../../../common/ui';
 import { useBlockerCapabilities } from '../../hooks/blockingSetup';
 import type { Selection } from '../../lib/domain';
 import { countSelectedItems } from '../../lib/selection';
 import { AppGridArt } from '../art/AppGridArt';
-
-const MAX_ART_SIZE = 168;
 
 const ITEM_KINDS = [
   { field: 'appCount', labelKey: 'apps', icon: 'apps', tone: 'brand' },
@@ -18,16 +16,19 @@ const ITEM_KINDS = [
 
 export function SelectionSummary({ selection }: { selection: Selection | null }): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { isShort } = useScreenSize();
   const { supportsCategoriesAndDomains, maxItemsPerKind } = useBlockerCapabilities();
   const itemCount = countSelectedItems(selection);
   const itemKinds = supportsCategoriesAndDomains ? ITEM_KINDS : ITEM_KINDS.slice(0, 1);
 
   return (
     <>
-      <Gradient name="locked" className="items-center rounded-card pb-4 pt-6">
-        <AppGridArt size={Math.min(MAX_ART_SIZE, height / 5)} />
-        <View accessible className="mt-2.5 items-center">
+      <Gradient
+        name="locked"
+        className={`items-center rounded-card pb-4 ${isShort ? 'flex-row flex-wrap justify-evenly pt-4' : 'gap-2.5 pt-6'}`}
+      >
+        <AppGridArt size={isShort ? 88 : 168} />
+        <View accessible className="items-center">
           <Text preset="numeralSmall" color="onGradient" tabular>
             {itemCount}
           </Text>

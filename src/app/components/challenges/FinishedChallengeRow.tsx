@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../common/ui';
+import { ListRow, useScreenSize } from '../../../common/ui';
 import { useFormatter } from '../../hooks/useLocalization';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { getChallenge } from '../../lib/challenges';
@@ -14,6 +14,7 @@ export function FinishedChallengeRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatter();
+  const { isNarrow } = useScreenSize();
   const todayStart = useSnapshot((snapshot) => snapshot.todayStart);
   const { requiredCount } = getChallenge(enrollment.challengeId);
   const isCompleted = enrollment.status === 'completed';
@@ -24,6 +25,7 @@ export function FinishedChallengeRow({
 
   return (
     <ListRow
+      compact={isNarrow}
       icon={isCompleted ? 'trophy' : 'clock-remove-outline'}
       tone={isCompleted ? 'success' : 'neutral'}
       title={t(`challenges.titles.${enrollment.challengeId}`)}

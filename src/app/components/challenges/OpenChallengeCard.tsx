@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getChallengeStyle } from './challengeStyles';
-import { Button, ListGroup, ListRow } from '../../../common/ui';
+import { Button, ListGroup, ListRow, useScreenSize } from '../../../common/ui';
 import { useJoinChallenge } from '../../hooks/useJoinChallenge';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Challenge } from '../../lib/challenges';
@@ -16,6 +16,7 @@ export function OpenChallengeCard({
   wasJoined: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
   const join = useJoinChallenge(challenge.id);
   const isLocked = useSnapshot((snapshot) => challenge.premium && !snapshot.isPremium);
   const { icon, tone } = getChallengeStyle(challenge);
@@ -26,7 +27,7 @@ export function OpenChallengeCard({
   return (
     <ListGroup>
       <ListRow
-        icon={icon}
+        icon={isNarrow ? undefined : icon}
         tone={tone}
         title={title}
         subtitle={

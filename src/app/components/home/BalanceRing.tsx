@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { STATUS_GRADIENTS } from './statusGradients';
-import { CountUpText, Ring, Text } from '../../../common/ui';
+import { CountUpText, Ring, Text, useScreenSize } from '../../../common/ui';
 import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useSnapshot } from '../../hooks/useSnapshot';
 
 const RING_SIZE = 224;
 const COMPACT_RING_SIZE = 184;
-const MIN_HEIGHT_FOR_FULL_RING = 660;
 
 export function BalanceRing(): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_RING;
+  const isCompact = useScreenSize().isShort;
   const status = useSnapshot((snapshot) => snapshot.status);
   const bankCap = useSnapshot((snapshot) => snapshot.bank.bankCap);
   const balance = useFocusedValue(useSnapshot((snapshot) => snapshot.bank.balance));

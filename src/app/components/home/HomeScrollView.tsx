@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { STATUS_GRADIENTS } from './statusGradients';
 import { gradients } from '../../../common/ui';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useSnapshot } from '../../hooks/useSnapshot';
 
 const SCROLL_THRESHOLD = 8;
@@ -14,10 +15,20 @@ export function HomeScrollView({ children }: { children: ReactNode }): ReactElem
   const [isScrolled, setIsScrolled] = useState(false);
   const status = useSnapshot((snapshot) => snapshot.status);
   const [backgroundColor] = gradients[STATUS_GRADIENTS[status]].stops;
+  const scrollView = useRef<ScrollView>(null);
+  const lastRunAt = useFocusedValue(
+    useSnapshot((snapshot) => snapshot.quickStartMissions[0]?.lastRunAt),
+  );
+
+  // Quick start can be below the fold, and the return from a run should show the ring filling.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [lastRunAt]);
 
   return (
     <>
       <ScrollView
+        ref={scrollView}
         contentContainerClassName="pb-4"
         scrollEventThrottle={32}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLL_THRESHOLD)}

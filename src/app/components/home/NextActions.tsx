@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { STATUS_GRADIENTS } from './statusGradients';
-import { Button } from '../../../common/ui';
+import { Button, useScreenSize } from '../../../common/ui';
 import { useLockAgain, useUnlock } from '../../hooks/spending';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useSnapshot } from '../../hooks/useSnapshot';
 
 export function NextActions(): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
   const openTab = useOpenTab();
   const unlock = useUnlock();
   const lockAgain = useLockAgain();
@@ -33,7 +34,13 @@ export function NextActions(): ReactElement {
         onPress={() => (isSpending ? lockAgain.run() : unlock.run())}
         className="grow-[20]"
       />
-      <Button {...earnProps} variant="translucent" label={t('home.earn')} className="grow" />
+      <Button
+        {...earnProps}
+        icon={isNarrow ? undefined : earnProps.icon}
+        variant="translucent"
+        label={t('home.earn')}
+        className="grow"
+      />
     </View>
   );
 }

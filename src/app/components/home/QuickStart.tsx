@@ -28,7 +28,7 @@ export function QuickStart(): ReactElement {
         {missions.length === 0 && (
           <ListRow
             icon="view-grid-plus"
-            title={t('missions.browseTemplates')}
+            title={t('home.pickTemplate')}
             subtitle={t('home.templatesHint')}
             onPress={() => navigation.navigate('Templates')}
           />

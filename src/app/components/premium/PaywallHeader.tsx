@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, IconButton, Text } from '../../../common/ui';
+import { Icon, IconButton, Text, useScreenSize } from '../../../common/ui';
 import type { PaywallReason } from '../../hooks/premium/useOpenPaywall';
 import { FREE_CUSTOM_MISSION_LIMIT } from '../../lib/limits';
 
@@ -14,11 +14,15 @@ interface PaywallHeaderProps {
 
 export function PaywallHeader({ reason, isBusy, onClose }: PaywallHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useScreenSize();
+  const headline = t('premium.headline');
   return (
     <>
-      <View className="absolute right-3 top-12">
-        <Icon name="crown" size={124} color="onGradientTint" />
-      </View>
+      {!isShort && (
+        <View className="absolute right-3 top-12">
+          <Icon name="crown" size={124} color="onGradientTint" />
+        </View>
+      )}
       <View className="flex-row items-center justify-between gap-3">
         <Text preset="label" color="onGradient" className="shrink">
           {t('premium.name')}
@@ -31,10 +35,10 @@ export function PaywallHeader({ reason, isBusy, onClose }: PaywallHeaderProps): 
           onPress={onClose}
         />
       </View>
-      <Text heading preset="title" color="onGradient" className="mt-1">
-        {t('premium.headline')}
+      <Text heading preset={isShort ? 'heading' : 'title'} color="onGradient" className="mt-1">
+        {isShort ? headline.replace('\n', ' ') : headline}
       </Text>
-      <Text color="onGradient" className="mt-1.5">
+      <Text preset={isShort ? 'caption' : 'body'} color="onGradient" className="mt-1.5">
         {t(`premium.reasons.${reason}`, { limit: FREE_CUSTOM_MISSION_LIMIT })}
       </Text>
     </>

@@ -63,7 +63,7 @@ function PurchaseControls({
     );
   }
   if (plans.status === 'loading')
-    return <Spinner label={t('premium.loadingPlans')} className="h-[246px]" />;
+    return <Spinner label={t('premium.loadingPlans')} className="h-[234px]" />;
   if (plans.status !== 'ready') {
     return (
       <>

@@ -94,6 +94,7 @@ export function PaywallSheet({ reason, onHidden }: PaywallSheetProps): ReactElem
       label={t('premium.name')}
       onClose={close}
       onHidden={() => onHidden(isPremium)}
+      contentKey={document ?? 'offer'}
       dismissible={!isBusy}
       header={
         !isPremium && !document && <PaywallHeader reason={reason} isBusy={isBusy} onClose={close} />

@@ -5,11 +5,12 @@ import { useStore } from 'zustand';
 
 import { MinimumTimeMeter } from './MinimumTimeMeter';
 import type { RunProps } from './types';
-import { Text, useAnnouncement } from '../../../common/ui';
+import { Text, useAnnouncement, useScreenSize } from '../../../common/ui';
 import { isTargetReached } from '../../lib/missionRun';
 
 export function RunGuidance({ run, tracker }: RunProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useScreenSize();
   const isPaused = useStore(tracker.store, (state) => state.isPaused);
   const isReady = useStore(tracker.store, (state) => isTargetReached(run, state));
   const typeHint = t(run.type === 'timed' ? 'run.timedHint' : 'run.repsHint');
@@ -25,13 +26,24 @@ export function RunGuidance({ run, tracker }: RunProps): ReactElement {
   ].filter(Boolean);
 
   return (
-    <View className="items-center gap-3 self-stretch">
-      <Text preset="lead" color="onGradient" className="px-4 text-center">
+    <View className={`items-center self-stretch ${isShort ? 'gap-1.5' : 'gap-3'}`}>
+      <Text
+        preset={isShort ? 'subhead' : 'lead'}
+        color="onGradient"
+        className={`text-center ${isShort ? '' : 'px-8'}`}
+      >
         {getLeadText()}
       </Text>
       {run.type === 'reps' && <MinimumTimeMeter run={run} tracker={tracker} />}
       {notes.length > 0 && (
-        <Text preset="caption" color="onGradient" className="text-center">
+        // The notes keep their space when the run is ready, so that the ring does not move.
+        <Text
+          preset={isShort ? 'footnote' : 'caption'}
+          color="onGradient"
+          aria-hidden={isReady}
+          className="text-center"
+          style={{ opacity: isReady ? 0 : 1 }}
+        >
           {notes.join('\n')}
         </Text>
       )}

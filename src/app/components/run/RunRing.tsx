@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { Pulse } from './Pulse';
 import type { RunProps } from './types';
-import { durationsMs, Icon, Ring, Text, Touchable } from '../../../common/ui';
+import { durationsMs, Icon, Ring, Text, Touchable, useScreenSize } from '../../../common/ui';
 import { formatCountdown } from '../../lib/createFormatter';
 import { getRemainingSeconds, getRequiredSeconds } from '../../lib/missionRun';
 
@@ -102,7 +102,8 @@ function RepCounterRing({ run, tracker, size }: SizedRunProps): ReactElement {
 
 export function RunRing(props: RunProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const size = Math.round(Math.min(MAX_RING_SIZE, width - 64, height * 0.37));
+  const heightRatio = useScreenSize().isShort ? 0.33 : 0.37;
+  const size = Math.round(Math.min(MAX_RING_SIZE, width - 64, height * heightRatio));
   return props.run.type === 'timed' ? (
     <CountdownRing {...props} size={size} />
   ) : (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, Text } from '../../../common/ui';
+import { Chip, Text, useScreenSize } from '../../../common/ui';
 import { useRewardPreview } from '../../hooks/run/useRewardPreview';
 import { useFormatter } from '../../hooks/useLocalization';
 import type { Credit } from '../../lib/credit';
@@ -30,15 +30,23 @@ function listRewardNotes(t: TFunction, { credit, challengeAdvances }: RunRewards
 export function RunTitle({ run }: { run: MissionRun }): ReactElement {
   const { t } = useTranslation();
   const { formatDelta } = useFormatter();
+  const { isShort } = useScreenSize();
   const rewards = useRewardPreview(run);
   const notes = listRewardNotes(t, rewards);
 
   return (
     <View className="items-center gap-1.5">
-      <Text preset="label" color="onGradient">
-        {t(`common.categories.${run.category}`)}
-      </Text>
-      <Text heading preset="title" color="onGradient" className="text-center">
+      {!isShort && (
+        <Text preset="label" color="onGradient">
+          {t(`common.categories.${run.category}`)}
+        </Text>
+      )}
+      <Text
+        heading
+        preset={isShort ? 'heading' : 'title'}
+        color="onGradient"
+        className="text-center"
+      >
         {run.name}
       </Text>
       <Chip variant="translucent" label={formatDelta(rewards.credit.earnedMinutes)} />

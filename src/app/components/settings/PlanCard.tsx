@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Gradient, Icon, Text } from '../../../common/ui';
+import { Button, Gradient, Icon, Text, useScreenSize } from '../../../common/ui';
 import { useOpenPaywall } from '../../hooks/premium/useOpenPaywall';
 import { useCustomMissionCount } from '../../hooks/queries';
 import { useFormatter } from '../../hooks/useLocalization';
@@ -12,6 +12,7 @@ import { FREE_CUSTOM_MISSION_LIMIT } from '../../lib/limits';
 
 export function PlanCard(): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
   const openPaywall = useOpenPaywall();
   const { formatFullDate } = useFormatter();
   const subscription = useSnapshot((snapshot) =>
@@ -44,10 +45,12 @@ export function PlanCard(): ReactElement {
       name="locked"
       className="flex-row flex-wrap items-center justify-end gap-3 rounded-card p-4"
     >
-      <View accessible className="shrink grow basis-44 flex-row items-center gap-3">
-        <View className="h-11 w-11 items-center justify-center rounded-full bg-on-gradient-tint">
-          <Icon name="crown" color="gold" />
-        </View>
+      <View accessible className="shrink grow basis-36 flex-row items-center gap-3">
+        {!isNarrow && (
+          <View className="h-11 w-11 items-center justify-center rounded-full bg-on-gradient-tint">
+            <Icon name="crown" color="gold" />
+          </View>
+        )}
         <View className="flex-1">
           <Text preset="button" color="onGradient">
             {title}

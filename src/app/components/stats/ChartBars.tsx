@@ -1,12 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+import { Bar } from 'victory-native/lib/components/victory-primitives/bar';
 
 import { useTheme } from '../../../common/ui';
 import type { DayStats } from '../../lib/stats';
 
 const MAX_BAR_WIDTH = 13;
 const BAR_TO_COLUMN_RATIO = 0.36;
+/** Slightly over half a bar, which leaves a gap within each pair. */
+const BAR_OFFSET_RATIO = 0.57;
 const MAX_CORNER_RADIUS = 4;
 
 interface ChartBarsProps {
@@ -14,6 +17,11 @@ interface ChartBarsProps {
   maxMinutes: number;
   width: number;
   height: number;
+}
+
+/** Victory supplies `d`. Its own path adds accessibility props that react-native-svg rejects. */
+function BarPath({ d, fill }: { d?: string; fill: string }): ReactElement {
+  return <Path d={d} fill={fill} />;
 }
 
 export const ChartBars = memo(function ChartBars({
@@ -25,7 +33,7 @@ export const ChartBars = memo(function ChartBars({
   const { colors } = useTheme();
   const columnWidth = width / days.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_TO_COLUMN_RATIO);
-  const offset = (barWidth * 0.57) / columnWidth;
+  const offset = (barWidth * BAR_OFFSET_RATIO) / columnWidth;
   const series = [
     { field: 'earnedMinutes', offset: -offset, fill: colors.chartPrimary },
     { field: 'spentMinutes', offset, fill: colors.chartSecondary },
@@ -46,7 +54,7 @@ export const ChartBars = memo(function ChartBars({
             .filter(({ y }) => y > 0)}
           barWidth={barWidth}
           cornerRadius={{ top: Math.min(MAX_CORNER_RADIUS, barWidth / 2) }}
-          style={{ data: { fill } }}
+          dataComponent={<Bar pathComponent={<BarPath fill={fill} />} />}
         />
       ))}
     </Svg>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconTile, Text, type IconName, type Tone } from '../../../common/ui';
+import { Card, IconTile, Text, useScreenSize, type IconName, type Tone } from '../../../common/ui';
 import { useSnapshot } from '../../hooks/useSnapshot';
 
 interface StatTileProps {
@@ -13,13 +13,14 @@ interface StatTileProps {
 }
 
 function StatTile({ icon, tone, value, label }: StatTileProps): ReactElement {
+  const { isNarrow } = useScreenSize();
   return (
     <Card
       accessible
       padded={false}
       className="min-w-[45%] grow flex-row items-center gap-2.5 p-3.5"
     >
-      <IconTile icon={icon} tone={tone} />
+      {!isNarrow && <IconTile icon={icon} tone={tone} />}
       <View>
         <Text preset="heading">{value}</Text>
         <Text preset="caption" color="muted">
