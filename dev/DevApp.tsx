@@ -18,7 +18,10 @@ const APP_SHUTDOWN_MS = 200;
 async function writeSampleHistory({ device, services }: DevEnvironment): Promise<void> {
   const { t } = createI18n(findLanguage(getLocales()));
   const runtime = await createRuntime({ services, t, onSnapshot: () => undefined });
-  await runtime.runTask((deps) => loadSampleHistory(deps, device));
+  // One commit instead of hundreds, each of which would wait for the disk.
+  await runtime.runTask((deps) =>
+    deps.db.transaction((tx) => loadSampleHistory({ ...deps, db: tx }, device)),
+  );
   await runtime.close();
 }
 
@@ -53,6 +56,7 @@ export function DevApp(): ReactElement | null {
       )}
       <SystemOverlays device={environment.device} />
       <DeviceSimulator
+        isHidden={!isAppRunning}
         device={environment.device}
         onRestartApp={(task) => void restartApp(task)}
         onLoadSampleHistory={() => void restartApp(() => writeSampleHistory(environment))}

@@ -5,9 +5,22 @@ import { BillingError, type BillingService, type Plan } from '../src/app/service
 
 export const PURCHASE_RESULTS = ['success', 'cancelled', 'failed', 'unavailable'] as const;
 
+// A store localizes its titles.
+const isSpanish = Intl.DateTimeFormat().resolvedOptions().locale.startsWith('es');
+
 const PLANS: Plan[] = [
-  { id: 'upfront.premium.yearly', title: 'Yearly', price: '$29.99', billingPeriod: 'year' },
-  { id: 'upfront.premium.monthly', title: 'Monthly', price: '$4.99', billingPeriod: 'month' },
+  {
+    id: 'upfront.premium.yearly',
+    title: isSpanish ? 'Anual' : 'Yearly',
+    price: '$29.99',
+    billingPeriod: 'year',
+  },
+  {
+    id: 'upfront.premium.monthly',
+    title: isSpanish ? 'Mensual' : 'Monthly',
+    price: '$4.99',
+    billingPeriod: 'month',
+  },
 ];
 
 interface FakeBillingState {

@@ -11,6 +11,7 @@ import { openSqliteConnection } from '../src/app/services/device/openSqliteConne
 import type { Services } from '../src/app/services/Services';
 
 const DEVELOPMENT_SERVER_PORT = Number(process.env.EXPO_PUBLIC_API_PORT ?? 8000);
+const MIN_WRITE_INTERVAL_MS = 150;
 
 export interface DevEnvironment {
   device: FakeDevice;
@@ -28,9 +29,17 @@ async function persistStore<State>(key: string, store: StoreApi<State>): Promise
   const storedJson = await AsyncStorage.getItemAsync(key);
   if (storedJson) store.setState(JSON.parse(storedJson) as State);
 
+  // One queued write stores every change that happens before it starts.
   let lastWrite = Promise.resolve();
-  store.subscribe((state) => {
-    lastWrite = lastWrite.then(() => AsyncStorage.setItemAsync(key, JSON.stringify(state)));
+  let isWriteQueued = false;
+  store.subscribe(() => {
+    if (isWriteQueued) return;
+    isWriteQueued = true;
+    lastWrite = lastWrite.then(async () => {
+      isWriteQueued = false;
+      await AsyncStorage.setItemAsync(key, JSON.stringify(store.getState()));
+      await new Promise((resolve) => setTimeout(resolve, MIN_WRITE_INTERVAL_MS));
+    });
   });
 }
 

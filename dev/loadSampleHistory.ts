@@ -23,6 +23,7 @@ const DAY_COUNT = 30;
 const REST_DAY_INDEXES = [9, 23];
 const MIDNIGHT_SESSION_DAY_INDEX = 27;
 const EVENING_BALANCE = 14;
+const LAST_MISSION_HOUR = 14.7;
 
 const CHALLENGE_BY_DAY_INDEX = new Map<number, ChallengeId>([
   [22, 'reset4In2'],
@@ -74,9 +75,9 @@ async function simulateDay(
 ): Promise<void> {
   const isToday = day.index === DAY_COUNT - 1;
   function advanceToHour(hour: number): void {
-    // Today is compressed into the part of the day that has already passed.
-    const time =
-      day.start + (isToday ? ((day.end - day.start) * hour) / 24 : hour * millisecondsInHour);
+    // Today's plan is shifted so that it ends shortly before now.
+    const origin = isToday ? day.end - LAST_MISSION_HOUR * millisecondsInHour : day.start;
+    const time = Math.max(day.start, origin + hour * millisecondsInHour);
     device.advanceTime(Math.max(0, Math.round(time) - device.clock.getTime()));
   }
 
@@ -89,7 +90,7 @@ async function simulateDay(
   for (const [index, templateMissionId] of (
     DAY_PLANS[day.index % DAY_PLANS.length] ?? []
   ).entries()) {
-    advanceToHour(8.1 + index * 2.13);
+    advanceToHour(8.1 + index * 1.63);
     const mission = missions.find((candidate) => candidate.templateMissionId === templateMissionId);
     if (mission) await completeMission(deps, device, mission);
     if (index === 1) await spendMinutes(deps, device, 6 + (day.index % 4) * 3);

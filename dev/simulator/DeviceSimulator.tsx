@@ -4,9 +4,12 @@ import { Pressable, View } from 'react-native';
 import { BlockedApp } from './BlockedApp';
 import { SimulatorPanel, type SimulatorPanelProps } from './SimulatorPanel';
 
-export function DeviceSimulator(
-  props: Omit<SimulatorPanelProps, 'onClose' | 'onOpenBlockedApp'>,
-): ReactElement {
+interface DeviceSimulatorProps extends Omit<SimulatorPanelProps, 'onClose' | 'onOpenBlockedApp'> {
+  /** Sample history changes the device thousands of times, and each change would render the panel. */
+  isHidden: boolean;
+}
+
+export function DeviceSimulator({ isHidden, ...props }: DeviceSimulatorProps): ReactElement | null {
   const { device } = props;
   const [view, setView] = useState<'handle' | 'panel' | 'blockedApp'>('handle');
 
@@ -15,6 +18,7 @@ export function DeviceSimulator(
     device.lifecycle.setForeground(!isOpen);
   }
 
+  if (isHidden) return null;
   switch (view) {
     case 'blockedApp':
       return <BlockedApp device={device} onClose={() => setBlockedAppOpen(false)} />;
