@@ -9,3 +9,8 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// react-native-modal reads this deprecated export, which warns once per test file with a long stack.
+const warn = jest.spyOn(console, 'warn').mockImplementation();
+Reflect.get(jest.requireActual('react-native'), 'InteractionManager');
+warn.mockRestore();
