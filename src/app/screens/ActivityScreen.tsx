@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, EmptyState, Screen } from '../../common/ui';
+import { EmptyState, Screen } from '../../common/ui';
+import { EarnMinutesButton } from '../components/general/EarnMinutesButton';
+import { StackHeader } from '../components/general/headers';
+import { QueryStatus } from '../components/general/QueryStatus';
 import { ActivityRow } from '../components/ledger/ActivityRow';
-import { StackHeader } from '../components/shared/headers';
-import { QueryStatus } from '../components/shared/QueryStatus';
 import { useLedgerLines } from '../hooks/queries';
-import { useOpenTab } from '../hooks/useAppNavigation';
 import type { LedgerLine } from '../lib/ledgerLine';
 
 function isOnAnotherDay(line: LedgerLine, neighbor: LedgerLine | undefined): boolean {
@@ -19,7 +19,6 @@ function isOnAnotherDay(line: LedgerLine, neighbor: LedgerLine | undefined): boo
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const openTab = useOpenTab();
   const query = useLedgerLines();
   const lines = query.data;
 
@@ -27,6 +26,7 @@ export function ActivityScreen(): ReactElement {
     <Screen header={<StackHeader title={t('activity.title')} />} scrollable={false} padded={false}>
       <FlatList
         testID="activity-list"
+        tabIndex={0}
         data={lines}
         keyExtractor={(line) => String(line.entryId)}
         contentContainerStyle={{
@@ -53,11 +53,7 @@ export function ActivityScreen(): ReactElement {
               title={t('activity.emptyTitle')}
               message={t('activity.emptyMessage')}
             >
-              <Button
-                label={t('home.earnMinutes')}
-                icon="lightning-bolt"
-                onPress={() => openTab('Missions')}
-              />
+              <EarnMinutesButton />
             </EmptyState>
           )
         }

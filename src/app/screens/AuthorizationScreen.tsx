@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthorizationView } from '../components/blocking/AuthorizationView';
-import { StackHeader } from '../components/shared/headers';
+import { StackHeader } from '../components/general/headers';
 import type { ScreenProps } from '../routes';
 
 export function AuthorizationScreen({ navigation }: ScreenProps<'Authorization'>): ReactElement {

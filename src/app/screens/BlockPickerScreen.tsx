@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockPickerView } from '../components/blocking/BlockPickerView';
-import { StackHeader } from '../components/shared/headers';
+import { StackHeader } from '../components/general/headers';
 import { useOpenTab } from '../hooks/useAppNavigation';
 
 export function BlockPickerScreen(): ReactElement {

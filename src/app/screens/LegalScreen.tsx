@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../common/ui';
-import { StackHeader } from '../components/shared/headers';
-import { LegalSections } from '../components/shared/LegalSections';
+import { StackHeader } from '../components/general/headers';
+import { LegalSections } from '../components/general/LegalSections';
 import type { ScreenProps } from '../routes';
 
 export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {

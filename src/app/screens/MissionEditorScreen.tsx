@@ -5,7 +5,7 @@ import { Button, ConfirmationSheet, Screen, useScreenSize } from '../../common/u
 import { CategoryField } from '../components/editor/CategoryField';
 import { EffortFields } from '../components/editor/EffortFields';
 import { NameField } from '../components/editor/NameField';
-import { StackHeader } from '../components/shared/headers';
+import { StackHeader } from '../components/general/headers';
 import { useMissionEditor } from '../hooks/useMissionEditor';
 import type { ScreenProps } from '../routes';
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Chip, ConfirmationSheet, Screen } from '../../common/ui';
+import { BalancePill } from '../components/general/BalancePill';
 import { AbandonedRunNotice } from '../components/run/AbandonedRunNotice';
 import { RunButton } from '../components/run/RunButton';
 import { RunGuidance } from '../components/run/RunGuidance';
 import { RunRing } from '../components/run/RunRing';
 import { RunTitle } from '../components/run/RunTitle';
-import { BalancePill } from '../components/shared/BalancePill';
 import { useMissionRun } from '../hooks/run/useMissionRun';
 import type { ScreenProps } from '../routes';
 

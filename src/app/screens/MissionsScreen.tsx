@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Button, EmptyState, Screen } from '../../common/ui';
 import { MissionCardsArt } from '../components/art/MissionCardsArt';
+import { TabHeader } from '../components/general/headers';
+import { QueryStatus } from '../components/general/QueryStatus';
 import { MissionList } from '../components/missions/MissionList';
-import { TabHeader } from '../components/shared/headers';
-import { QueryStatus } from '../components/shared/QueryStatus';
 import { useMissions } from '../hooks/queries';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Screen, SectionLabel, Spinner, Text } from '../../common/ui';
+import { StackHeader } from '../components/general/headers';
 import { BlockingSection } from '../components/settings/BlockingSection';
 import { PlanCard } from '../components/settings/PlanCard';
 import { ResetButton } from '../components/settings/ResetButton';
 import { SubscriptionSection } from '../components/settings/SubscriptionSection';
-import { StackHeader } from '../components/shared/headers';
 import { useExportHistory } from '../hooks/settings';
 import { useSnapshot } from '../hooks/useSnapshot';
 import type { ScreenProps } from '../routes';

@@ -2,20 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, EmptyState, Screen, SegmentedControl } from '../../common/ui';
+import { EmptyState, Screen, SegmentedControl } from '../../common/ui';
 import { ChartArt } from '../components/art/ChartArt';
-import { TabHeader } from '../components/shared/headers';
-import { QueryStatus } from '../components/shared/QueryStatus';
+import { EarnMinutesButton } from '../components/general/EarnMinutesButton';
+import { TabHeader } from '../components/general/headers';
+import { QueryStatus } from '../components/general/QueryStatus';
 import { ChartCard } from '../components/stats/ChartCard';
 import { SessionList } from '../components/stats/SessionList';
 import { StatTiles } from '../components/stats/StatTiles';
 import { useStats } from '../hooks/queries';
-import { useOpenTab } from '../hooks/useAppNavigation';
 import { STATS_RANGES, sumDayStats, type StatsRange } from '../lib/stats';
 
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
   const [range, setRange] = useState<StatsRange>(7);
   const query = useStats(range);
   const header = <TabHeader title={t('common.tabs.Stats')} />;
@@ -31,11 +30,7 @@ export function StatsScreen(): ReactElement {
             title={t('stats.emptyTitle')}
             message={t('stats.emptyMessage')}
           >
-            <Button
-              label={t('home.earnMinutes')}
-              icon="lightning-bolt"
-              onPress={() => openTab('Missions')}
-            />
+            <EarnMinutesButton />
           </EmptyState>
         )}
       </Screen>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../common/ui';
+import { StackHeader } from '../components/general/headers';
+import { QueryStatus } from '../components/general/QueryStatus';
 import { TemplateCard } from '../components/missions/TemplateCard';
-import { StackHeader } from '../components/shared/headers';
-import { QueryStatus } from '../components/shared/QueryStatus';
 import { useMissions } from '../hooks/queries';
 import { TEMPLATES } from '../lib/templates';
 

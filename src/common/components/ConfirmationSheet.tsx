@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { InlineError } from './InlineError';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 interface ConfirmationSheetProps {
   visible: boolean;
   icon: IconName;
-  tone?: 'danger' | 'warning' | 'brand' | 'success';
+  tone?: 'danger' | 'warning';
   title: string;
   message: string;
   confirmLabel: string;
@@ -19,8 +18,6 @@ interface ConfirmationSheetProps {
   onConfirm: () => void;
   onCancel: () => void;
   onHidden?: () => void;
-  busy?: boolean;
-  error?: string;
 }
 
 export function ConfirmationSheet({
@@ -34,17 +31,9 @@ export function ConfirmationSheet({
   onConfirm,
   onCancel,
   onHidden,
-  busy = false,
-  error,
 }: ConfirmationSheetProps): ReactElement {
   return (
-    <Sheet
-      visible={visible}
-      label={title}
-      onClose={onCancel}
-      onHidden={onHidden}
-      dismissible={!busy}
-    >
+    <Sheet visible={visible} label={title} onClose={onCancel} onHidden={onHidden}>
       <View className="items-center px-3">
         <IconTile icon={icon} tone={tone} size="large" />
         <Text heading preset="heading" className="mt-3 text-center">
@@ -53,17 +42,15 @@ export function ConfirmationSheet({
         <Text color="muted" className="mt-2.5 text-center">
           {message}
         </Text>
-        <InlineError message={error} className="mt-3" />
       </View>
       <View className="mt-5 gap-3 px-1">
         <Button
           label={confirmLabel}
           variant={tone === 'danger' ? 'danger' : 'primary'}
-          loading={busy}
           // The button stays on screen during the exit animation, when a press must do nothing.
           onPress={() => visible && onConfirm()}
         />
-        <Button label={cancelLabel} variant="text" disabled={busy} onPress={onCancel} />
+        <Button label={cancelLabel} variant="text" onPress={onCancel} />
       </View>
     </Sheet>
   );

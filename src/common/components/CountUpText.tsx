@@ -6,23 +6,13 @@ import { durationsMs, easeOut } from '../theme/motion';
 
 interface CountUpTextProps extends Omit<TextProps, 'children'> {
   value: number;
-  /** Where the count starts on mount. Defaults to `value`. */
-  initialValue?: number;
-  format?: (value: number) => string;
-  durationMs?: number;
 }
 
 /** Uses the default duration and easing of `Ring`, so that both finish together. */
-export function CountUpText({
-  value,
-  initialValue = value,
-  format = String,
-  durationMs = durationsMs.fill,
-  ...textProps
-}: CountUpTextProps): ReactElement {
+export function CountUpText({ value, ...textProps }: CountUpTextProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const [displayedValue, setDisplayedValue] = useState(initialValue);
-  const latestValue = useRef(initialValue);
+  const [displayedValue, setDisplayedValue] = useState(value);
+  const latestValue = useRef(value);
 
   useEffect(() => {
     const startValue = latestValue.current;
@@ -31,7 +21,7 @@ export function CountUpText({
 
     function renderFrame(timeMs: number): void {
       startTimeMs ??= timeMs;
-      const fraction = Math.min((timeMs - startTimeMs) / durationMs, 1);
+      const fraction = Math.min((timeMs - startTimeMs) / durationsMs.fill, 1);
       latestValue.current = Math.round(startValue + (value - startValue) * easeOut(fraction));
       setDisplayedValue(latestValue.current);
       if (latestValue.current !== value) frameId = requestAnimationFrame(renderFrame);
@@ -39,11 +29,11 @@ export function CountUpText({
 
     let frameId = requestAnimationFrame(renderFrame);
     return () => cancelAnimationFrame(frameId);
-  }, [value, durationMs, isMotionReduced]);
+  }, [value, isMotionReduced]);
 
   return (
     <Text preset="numeral" tabular {...textProps}>
-      {format(isMotionReduced ? value : displayedValue)}
+      {isMotionReduced ? value : displayedValue}
     </Text>
   );
 }

@@ -48,6 +48,8 @@ export function KeyboardAwareScrollView({
   return (
     <ScrollView
       ref={scrollView}
+      // A hardware keyboard can scroll a page without controls only if the page takes focus.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
       onLayout={(event) => {

@@ -23,12 +23,10 @@ export interface ListRowContentProps {
 
 interface ListRowProps extends ListRowContentProps {
   onPress?: () => void;
-  disabled?: boolean;
   /** Defaults to true for a pressable row without `trailing`. */
   chevron?: boolean;
   /** A control beside the row's press target. It wraps below the text when space runs out. */
   trailing?: ReactNode;
-  'aria-label'?: string;
 }
 
 export const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3';
@@ -74,10 +72,8 @@ export function ListRowContent({
 
 export function ListRow({
   onPress,
-  disabled,
   trailing,
   chevron = Boolean(onPress) && !trailing,
-  'aria-label': spokenLabel,
   ...contentProps
 }: ListRowProps): ReactElement {
   const className = `${ROW_CLASS_NAME} shrink grow ${contentProps.icon ? 'basis-40' : 'basis-28'}`;
@@ -95,16 +91,11 @@ export function ListRow({
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4">
       {onPress ? (
-        <Touchable
-          aria-label={spokenLabel}
-          disabled={disabled}
-          onPress={onPress}
-          className={className}
-        >
+        <Touchable onPress={onPress} className={className}>
           {content}
         </Touchable>
       ) : (
-        <View accessible role="group" aria-label={spokenLabel} className={className}>
+        <View accessible role="group" className={className}>
           {content}
         </View>
       )}

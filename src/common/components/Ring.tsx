@@ -22,8 +22,6 @@ interface RingProps {
   /** Spoken in place of the children. Omit it when a child is a control. */
   label?: string;
   children?: ReactNode;
-  /** Where the arc starts on mount. Defaults to `progress`. */
-  initialProgress?: number;
   durationMs?: number;
   linear?: boolean;
   /** Omits the ticks and the glow. */
@@ -58,7 +56,6 @@ export function Ring({
   gradient,
   label,
   children,
-  initialProgress,
   durationMs = durationsMs.fill,
   linear,
   plain = false,
@@ -68,7 +65,6 @@ export function Ring({
   const animatedProgress = useAnimatedNumber(clamp(progress, 0, 1), {
     durationMs,
     linear,
-    initialValue: initialProgress,
   });
   const strokeWidth = Math.round(10 + size / 38);
   const radius = (size - strokeWidth) / 2;

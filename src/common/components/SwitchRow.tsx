@@ -13,16 +13,10 @@ const THUMB_TRAVEL = 20;
 interface SwitchRowProps extends Omit<ListRowContentProps, 'value' | 'valueColor'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, because a switch alone is shorter than a 44-point target. */
-export function SwitchRow({
-  value,
-  onValueChange,
-  disabled,
-  ...contentProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onValueChange, ...contentProps }: SwitchRowProps): ReactElement {
   const offset = useAnimatedNumber(value ? THUMB_TRAVEL : 0, { durationMs: durationsMs.control });
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -30,7 +24,6 @@ export function SwitchRow({
     <Touchable
       role="switch"
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onValueChange(!value)}
       className={`${ROW_CLASS_NAME} px-4`}
     >

@@ -6,7 +6,7 @@ import { Button, ListGroup, ListRow, useScreenSize } from '../../../common/ui';
 import { useJoinChallenge } from '../../hooks/useJoinChallenge';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Challenge } from '../../lib/challenges';
-import { RewardText } from '../shared/RewardText';
+import { RewardText } from '../general/RewardText';
 
 export function OpenChallengeCard({
   challenge,

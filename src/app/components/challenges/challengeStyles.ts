@@ -1,6 +1,6 @@
 import type { GradientName, IconName, Tone } from '../../../common/ui';
 import type { Challenge } from '../../lib/challenges';
-import { CATEGORY_ICONS } from '../shared/categoryIcons';
+import { CATEGORY_ICONS } from '../general/categoryIcons';
 
 export function getChallengeStyle({ category }: Challenge): {
   icon: IconName;

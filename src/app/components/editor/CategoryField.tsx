@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Gradient, Icon, SectionLabel, Text, Touchable, useIsLargeText } from '../../../common/ui';
 import type { MissionFormControl } from '../../hooks/useMissionEditor';
 import { MISSION_CATEGORIES } from '../../lib/domain';
-import { CATEGORY_ICONS } from '../shared/categoryIcons';
+import { CATEGORY_ICONS } from '../general/categoryIcons';
 
 export function CategoryField({ control }: { control: MissionFormControl }): ReactElement {
   const { t } = useTranslation();

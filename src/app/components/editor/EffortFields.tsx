@@ -9,8 +9,8 @@ import { MISSION_TYPES } from '../../lib/domain';
 import { REWARD_MINUTES_RANGE, TARGET_REPS_RANGE, TARGET_SECONDS_RANGE } from '../../lib/limits';
 import { getRequiredSeconds } from '../../lib/missionRun';
 import { missionDraftSchema } from '../../lib/missionSchema';
-import { NumberStepper } from '../shared/NumberStepper';
-import { RewardText } from '../shared/RewardText';
+import { NumberStepper } from '../general/NumberStepper';
+import { RewardText } from '../general/RewardText';
 
 const NUMBER_FIELDS = {
   targetSeconds: { titleKey: 'target', range: TARGET_SECONDS_RANGE, unit: 'seconds', step: 15 },

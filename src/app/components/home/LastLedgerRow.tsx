@@ -7,8 +7,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useLocalization';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { isCreditLine, type LedgerLine } from '../../lib/ledgerLine';
+import { RewardText } from '../general/RewardText';
 import { getLedgerLineIcon } from '../ledger/ledgerLineIcons';
-import { RewardText } from '../shared/RewardText';
 
 export function LastLedgerRow({ line }: { line: LedgerLine }): ReactElement {
   const { t } = useTranslation();

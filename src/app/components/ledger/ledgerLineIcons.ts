@@ -1,6 +1,6 @@
 import type { IconName, Tone } from '../../../common/ui';
 import type { LedgerLine } from '../../lib/ledgerLine';
-import { CATEGORY_ICONS } from '../shared/categoryIcons';
+import { CATEGORY_ICONS } from '../general/categoryIcons';
 
 export function getLedgerLineIcon(line: LedgerLine): { icon: IconName; tone: Tone } {
   switch (line.reason) {

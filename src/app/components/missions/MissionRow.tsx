@@ -5,8 +5,8 @@ import { IconButton, ListRow } from '../../../common/ui';
 import { useFormatter } from '../../hooks/useLocalization';
 import type { Mission } from '../../lib/domain';
 import { getRequiredSeconds } from '../../lib/missionRun';
-import { CATEGORY_ICONS } from '../shared/categoryIcons';
-import { RewardText } from '../shared/RewardText';
+import { CATEGORY_ICONS } from '../general/categoryIcons';
+import { RewardText } from '../general/RewardText';
 
 interface MissionRowProps {
   mission: Mission;

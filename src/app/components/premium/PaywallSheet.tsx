@@ -10,7 +10,7 @@ import { usePlans } from '../../hooks/premium/usePlans';
 import { usePurchase, type PurchaseProblem } from '../../hooks/premium/usePurchase';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { LegalDocument } from '../../routes';
-import { LegalSections } from '../shared/LegalSections';
+import { LegalSections } from '../general/LegalSections';
 
 const SUCCESS_DISPLAY_MS = 2000;
 

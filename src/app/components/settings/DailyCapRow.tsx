@@ -8,7 +8,7 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { DAILY_EARN_CAP_RANGE } from '../../lib/limits';
 import { createIntegerSchema, parseWholeNumber } from '../../lib/missionSchema';
-import { NumberStepper } from '../shared/NumberStepper';
+import { NumberStepper } from '../general/NumberStepper';
 
 const CAP_STEP_MINUTES = 10;
 const capSchema = createIntegerSchema(DAILY_EARN_CAP_RANGE);

@@ -6,7 +6,7 @@ import { SessionRow } from './SessionRow';
 import { ListGroup, ListGroupItem, ListRow, SectionLabel } from '../../../common/ui';
 import { useSessions } from '../../hooks/queries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { QueryStatus } from '../shared/QueryStatus';
+import { QueryStatus } from '../general/QueryStatus';
 
 /** `header` scrolls with the sessions. */
 export function SessionList({ header }: { header: ReactElement }): ReactElement {
