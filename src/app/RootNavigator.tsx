@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../common/ui';
 import { useEntitlementRefresh } from './hooks/premium/useEntitlementRefresh';
@@ -12,6 +13,7 @@ import { useAppContext } from './hooks/useAppContext';
 import { useAppSync } from './hooks/useAppSync';
 import { useDeepLinks } from './hooks/useDeepLinks';
 import { useSnapshot } from './hooks/useSnapshot';
+import { useTimeZoneReload } from './hooks/useTimeZoneReload';
 import type { MissionRun } from './lib/domain';
 import type { StackParams } from './routes';
 import { ActivityScreen } from './screens/ActivityScreen';
@@ -38,6 +40,7 @@ function createInitialState(activeRun: MissionRun | null): InitialState | undefi
 export function RootNavigator(): ReactElement {
   const { store } = useAppContext();
   const { navigationTheme } = useTheme();
+  const runAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   const navigation = useNavigationContainerRef<StackParams>();
   const [isReady, setIsReady] = useState(false);
   const [initialState] = useState(() => createInitialState(store.getState().activeRun));
@@ -46,6 +49,7 @@ export function RootNavigator(): ReactElement {
   useAppSync();
   useEntitlementRefresh();
   useDeepLinks(isReady ? navigation : null);
+  useTimeZoneReload(isReady ? navigation : null);
 
   return (
     <NavigationContainer
@@ -70,7 +74,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="MissionRun"
               component={MissionRunScreen}
-              options={{ gestureEnabled: false, animation: 'slide_from_bottom' }}
+              options={{ gestureEnabled: false, animation: runAnimation }}
             />
             <Stack.Screen name="MissionEditor" component={MissionEditorScreen} />
             <Stack.Screen name="Templates" component={TemplatesScreen} />

@@ -32,3 +32,7 @@ export type StackParams = {
 
 export type StackNavigation = NativeStackNavigationProp<StackParams>;
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export function hasWorkInProgress(routeName: string | undefined): boolean {
+  return routeName === 'MissionRun' || routeName === 'MissionEditor';
+}

@@ -13,6 +13,7 @@ import {
   renderApp,
   simulate,
   typeInto,
+  waitForTemplatesOffer,
   waitMs,
 } from '../support/renderApp';
 
@@ -29,6 +30,7 @@ it('acceptance 1: granting permission and saving two apps shields them and shows
   await press('Chatter', 'checkbox');
   await press('Done');
   await press('Save');
+  await waitForTemplatesOffer();
   await press('Not now');
 
   expect(phone.device.blocker.state.isShieldApplied).toBe(true);

@@ -118,7 +118,7 @@ it('opens Missions from the empty notification', async () => {
 
   await simulate(() => phone.device.notifier.openUrl(MISSIONS_URL));
 
-  expect(screen.getByRole('tab', { name: 'Missions' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Missions' })).toBeSelected();
 });
 
 describe('Blocking off', () => {

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDeviceBlocker } from '../../src/app/services/device/nativeBlocker';
-import { createFreshPhone, press, renderApp, restartApp } from '../support/renderApp';
+import {
+  createFreshPhone,
+  press,
+  renderApp,
+  restartApp,
+  waitForTemplatesOffer,
+} from '../support/renderApp';
 
 async function reachPrompt(platform: 'ios' | 'android' = 'ios') {
   const phone = await createFreshPhone();
@@ -23,6 +29,7 @@ async function saveItem(name: string) {
   await press(name, 'checkbox');
   await press('Done');
   await press('Save');
+  await waitForTemplatesOffer();
 }
 
 it('skips to the card that explains the permission prompt', async () => {
@@ -56,6 +63,7 @@ it('offers Templates after continuing without blocking', async () => {
   await press("Don't Allow");
 
   await press('Continue without blocking');
+  await waitForTemplatesOffer();
 
   expect(screen.getByRole('heading', { name: 'Start with a template' })).toBeOnTheScreen();
 });
@@ -99,6 +107,7 @@ it('offers Templates only once', async () => {
   await press('Not now');
 
   await restartApp(phone);
+  await waitForTemplatesOffer();
 
   expect(screen.queryByText('Start with a template')).not.toBeOnTheScreen();
 });
@@ -118,6 +127,7 @@ it('reaches Home with Blocking off where the native module is absent', async () 
   await press('Skip');
   await press('Continue');
   await press('Continue without blocking');
+  await waitForTemplatesOffer();
   await press('Not now');
 
   expect(screen.getByText('This device can’t block apps. You can still earn.')).toBeOnTheScreen();

@@ -66,8 +66,12 @@ export async function press(name: string | RegExp, role = 'button') {
   await waitMs(SETTLE_MS);
 }
 
+export function waitForTemplatesOffer() {
+  return waitMs(1000);
+}
+
 export function openTab(name: string) {
-  return press(name, 'tab');
+  return press(name);
 }
 
 export async function typeInto(label: string, text: string) {

@@ -10,6 +10,8 @@ export interface AppContextValue extends Pick<Runtime, 'runAction' | 'runTask'> 
   services: Services;
   api: EntitlementApi;
   store: StoreApi<Snapshot>;
+  /** Resolves to the deep link that launched the app, and to null on later calls. */
+  takeLaunchUrl(): Promise<string | null>;
 }
 
 export const AppContext = createContext<AppContextValue | null>(null);

@@ -1,6 +1,7 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
 import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { AppContextValue } from './useAppContext';
@@ -22,6 +23,15 @@ export interface Startup {
   retry: () => void;
 }
 
+function createLaunchUrlReader({ notifier }: Services): () => Promise<string | null> {
+  let isTaken = false;
+  return async () => {
+    if (isTaken) return null;
+    isTaken = true;
+    return notifier.takeLaunchUrl() ?? Linking.getInitialURL();
+  };
+}
+
 async function startApp(
   services: Services,
   i18next: i18n,
@@ -37,8 +47,13 @@ async function startApp(
       },
     });
     const store = createStore(() => initialSnapshot);
+    const takeLaunchUrl = createLaunchUrlReader(services);
     const api = createEntitlementApi(services.api);
-    return { status: 'ready', context: { services, api, store, runAction, runTask }, close };
+    return {
+      status: 'ready',
+      context: { services, api, store, runAction, runTask, takeLaunchUrl },
+      close,
+    };
   } catch (error) {
     return {
       status: 'failed',

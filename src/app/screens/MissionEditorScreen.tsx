@@ -21,6 +21,7 @@ export function MissionEditorScreen({ route }: ScreenProps<'MissionEditor'>): Re
 
   return (
     <Screen
+      avoidsKeyboard
       header={
         <StackHeader
           title={t(mission ? 'missions.editor.editTitle' : 'missions.editor.newTitle')}

@@ -7,6 +7,7 @@ import { Button, Screen, Text } from '../../common/ui';
 import { INTRO_CARD_IDS, IntroCard } from '../components/onboarding/IntroCard';
 import { PageDots } from '../components/onboarding/PageDots';
 import { useLeaveIntro } from '../hooks/onboarding';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 
 const LAST_INDEX = INTRO_CARD_IDS.length - 1;
 const CARD_IDS = [...INTRO_CARD_IDS];
@@ -25,6 +26,8 @@ export function OnboardingIntroScreen(): ReactElement {
     setCurrentIndex(index);
     carousel.current?.scrollTo({ index, animated: true });
   }
+
+  useAndroidBack(currentIndex > 0 ? () => showCard(currentIndex - 1) : null);
 
   const header = (
     <View className="min-h-14 flex-row items-center justify-between pl-7 pr-2">

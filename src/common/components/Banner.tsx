@@ -44,7 +44,7 @@ export function Banner({
       <View
         accessible
         role={isAlert ? 'alert' : undefined}
-        className="shrink grow flex-row items-center gap-3"
+        className="max-w-full grow flex-row items-center gap-3"
         style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
       >
         {icon && <Icon name={icon} color={color} />}

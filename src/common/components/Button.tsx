@@ -52,7 +52,7 @@ export interface ButtonProps {
 
 function getDisabledSpec({ fill, isOnGradient }: VariantSpec): VariantSpec {
   return isOnGradient
-    ? { fill: fill && 'onGradientTint', content: 'onGradientMuted' }
+    ? { fill: fill && 'onGradientShade', content: 'onGradientMuted' }
     : { fill: fill && 'surfaceTint', content: 'muted' };
 }
 

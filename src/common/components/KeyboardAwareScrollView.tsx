@@ -12,6 +12,7 @@ import {
 const REVEAL_MARGIN = 44;
 
 interface KeyboardAwareScrollViewProps {
+  enabled: boolean;
   children: ReactNode;
   contentClassName: string;
   contentStyle: StyleProp<ViewStyle>;
@@ -19,6 +20,7 @@ interface KeyboardAwareScrollViewProps {
 
 /** Scrolls the focused field into view once the keyboard has shortened the viewport. */
 export function KeyboardAwareScrollView({
+  enabled,
   children,
   contentClassName,
   contentStyle,
@@ -28,7 +30,7 @@ export function KeyboardAwareScrollView({
   const viewportHeight = useRef(0);
 
   function revealFocusedInput(): void {
-    if (!Keyboard.isVisible() || !content.current) return;
+    if (!enabled || !Keyboard.isVisible() || !content.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       content.current,
       (_x, y, _width, height) => {
@@ -43,7 +45,7 @@ export function KeyboardAwareScrollView({
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
     return () => subscription.remove();
-  }, []);
+  });
 
   return (
     <ScrollView

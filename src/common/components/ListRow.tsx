@@ -76,7 +76,7 @@ export function ListRow({
   chevron = Boolean(onPress) && !trailing,
   ...contentProps
 }: ListRowProps): ReactElement {
-  const className = `${ROW_CLASS_NAME} shrink grow ${contentProps.icon ? 'basis-40' : 'basis-28'}`;
+  const className = `${ROW_CLASS_NAME} max-w-full grow ${contentProps.icon ? 'basis-40' : 'basis-28'}`;
   const content = (
     <>
       <ListRowContent {...contentProps} />

@@ -28,6 +28,8 @@ interface ScreenProps {
   padded?: boolean;
   /** Pass false when the body draws under the status bar and applies the inset itself. */
   topInset?: boolean;
+  /** Pass true when the body has a text field. */
+  avoidsKeyboard?: boolean;
   statusBarStyle?: StatusBarStyle;
   contentClassName?: string;
 }
@@ -41,6 +43,7 @@ export function Screen({
   scrollable = true,
   padded = true,
   topInset = true,
+  avoidsKeyboard = false,
   statusBarStyle = gradient ? 'light' : 'auto',
   contentClassName = '',
 }: ScreenProps): ReactElement {
@@ -58,6 +61,7 @@ export function Screen({
       <KeyboardAvoidingView
         // Android draws edge to edge and does not resize the window, so both platforms need this.
         behavior="padding"
+        enabled={avoidsKeyboard}
         keyboardVerticalOffset={MARGIN - footerPadding}
         style={{ flex: 1, paddingTop: topInset ? Math.max(insets.top, MIN_TOP_INSET) : 0 }}
       >
@@ -65,6 +69,7 @@ export function Screen({
         <View className="flex-1">
           {scrollable ? (
             <KeyboardAwareScrollView
+              enabled={avoidsKeyboard}
               contentClassName={bodyClassName}
               contentStyle={{
                 paddingBottom: bodyInset + (floatingAction ? FLOATING_ACTION_CLEARANCE : MARGIN),

@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -26,6 +27,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Runs after the exit animation. iOS cannot present another modal before then. */
   onHidden?: () => void;
+  /** Replaces `onClose` for the Android back button. */
+  onBack?: () => void;
   /** Pass false to ignore the swipe, the backdrop and the Android back button. */
   dismissible?: boolean;
   /** Drawn on `headerGradient`, above the children. */
@@ -42,17 +45,23 @@ function SheetBody({
   children,
 }: Pick<SheetProps, 'header' | 'headerGradient' | 'children'>): ReactElement {
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, MARGIN);
+  const scrollView = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const overflows = Math.round(contentHeight) > Math.round(viewportHeight) + 1;
 
   return (
     <ScrollView
+      ref={scrollView}
       className="grow-0"
       bounces={false}
       scrollEnabled={overflows}
       keyboardShouldPersistTaps="handled"
-      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => {
+        setViewportHeight(event.nativeEvent.layout.height);
+        // A sheet's field and buttons are at its end.
+        if (Keyboard.isVisible()) scrollView.current?.scrollToEnd();
+      }}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
     >
       {/* Claiming the touch keeps the modal's swipe gesture from blocking the scroll. */}
@@ -83,6 +92,7 @@ export function Sheet({
   label,
   onClose,
   onHidden,
+  onBack,
   dismissible = true,
   contentKey,
   ...bodyProps
@@ -119,7 +129,7 @@ export function Sheet({
       swipeThreshold={dismissible ? SWIPE_THRESHOLD : Infinity}
       propagateSwipe
       onSwipeComplete={handleDismiss}
-      onBackButtonPress={handleDismiss}
+      onBackButtonPress={onBack ?? handleDismiss}
       onModalHide={() => onHidden?.()}
       style={{ margin: 0 }}
     >

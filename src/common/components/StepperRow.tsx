@@ -54,7 +54,7 @@ export function StepperRow({
   return (
     <View className="px-4 py-3">
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="shrink grow" style={{ flexBasis: 88 * fontScale }}>
+        <View className="max-w-full grow" style={{ flexBasis: 88 * fontScale }}>
           <Text weight="medium">{title}</Text>
           {hint !== undefined && (
             <Text preset="caption" color="muted">

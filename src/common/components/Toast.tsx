@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -14,6 +15,7 @@ import { Text } from './Text';
 const TOAST_TYPE = 'card';
 const VISIBILITY_MS = 4000;
 const VISIBILITY_WITH_ACTION_MS = 8000;
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const defaultIcons: Partial<Record<Tone, IconName>> = {
   success: 'check',
@@ -54,7 +56,7 @@ function ToastCard({ tone, icon, title, message, action }: ToastOptions): ReactE
       <Pressable
         role="alert"
         onPress={hideToast}
-        className="shrink grow basis-48 flex-row items-center gap-3"
+        className="max-w-full grow basis-48 flex-row items-center gap-3"
       >
         <IconTile icon={icon ?? defaultIcons[tone] ?? 'information-outline'} tone={tone} />
         <View className="flex-1">
@@ -99,6 +101,14 @@ const toastConfig: ToastConfig = { [TOAST_TYPE]: (params) => <ToastPresence {...
 
 /** Render once, after the navigator. A toast draws beneath an open sheet. */
 export function ToastHost(): ReactElement {
+  const animationConfig = useReducedMotion() ? INSTANT_ANIMATION : undefined;
   const insets = useSafeAreaInsets();
-  return <Toast type={TOAST_TYPE} config={toastConfig} topOffset={insets.top + 8} />;
+  return (
+    <Toast
+      type={TOAST_TYPE}
+      config={toastConfig}
+      animationConfig={animationConfig}
+      topOffset={insets.top + 8}
+    />
+  );
 }

@@ -3,7 +3,7 @@
 const fixedColors = {
   onGradient: '#FFFFFF',
   onGradientMuted: '#FFFFFFE0',
-  onGradientTint: '#FFFFFF26',
+  onGradientTint: '#FFFFFF1C',
   onGradientShade: '#00000038',
   gold: '#FFC266',
   navy: '#0A1445',

@@ -1,12 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '../../../common/ui';
 import type { TabParams } from '../../routes';
 
 const MIN_BOTTOM_PADDING = 6;
+// iOS has no trait for `tab`, so VoiceOver would announce no role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: { name: keyof TabParams; icon: IconName }[] = [
   { name: 'Home', icon: 'home-variant' },
@@ -30,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={name === selectedName}
             onPress={() => navigation.navigate(name)}
             className="min-h-[54px] flex-1 items-center gap-0.5 pt-2"

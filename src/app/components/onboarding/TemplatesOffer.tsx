@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,11 +7,20 @@ import { useFinishOnboarding } from '../../hooks/onboarding';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { MissionCardsArt } from '../art/MissionCardsArt';
 
+/** iOS can fail to present a modal during the transition to Home. */
+const PRESENTATION_DELAY_MS = 600;
+
 export function TemplatesOffer(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const finishOnboarding = useFinishOnboarding();
   const [answer, setAnswer] = useState<'browse' | 'notNow' | null>(null);
+  const [isDue, setIsDue] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsDue(true), PRESENTATION_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function handleHidden(): void {
     finishOnboarding.run();
@@ -20,7 +29,7 @@ export function TemplatesOffer(): ReactElement {
 
   return (
     <Sheet
-      visible={answer === null}
+      visible={isDue && answer === null}
       label={t('onboarding.templatesTitle')}
       onClose={() => setAnswer('notNow')}
       onHidden={handleHidden}

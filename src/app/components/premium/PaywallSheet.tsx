@@ -95,6 +95,7 @@ export function PaywallSheet({ reason, onHidden }: PaywallSheetProps): ReactElem
       onClose={close}
       onHidden={() => onHidden(isPremium)}
       contentKey={document ?? 'offer'}
+      onBack={document ? () => setDocument(null) : undefined}
       dismissible={!isBusy}
       header={
         !isPremium && !document && <PaywallHeader reason={reason} isBusy={isBusy} onClose={close} />

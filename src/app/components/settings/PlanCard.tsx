@@ -45,7 +45,7 @@ export function PlanCard(): ReactElement {
       name="locked"
       className="flex-row flex-wrap items-center justify-end gap-3 rounded-card p-4"
     >
-      <View accessible className="shrink grow basis-36 flex-row items-center gap-3">
+      <View accessible className="max-w-full grow basis-36 flex-row items-center gap-3">
         {!isNarrow && (
           <View className="h-11 w-11 items-center justify-center rounded-full bg-on-gradient-tint">
             <Icon name="crown" color="gold" />

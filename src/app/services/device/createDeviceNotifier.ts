@@ -39,7 +39,7 @@ export function createDeviceNotifier(): Notifier {
       });
       await Notifications.scheduleNotificationAsync({
         identifier,
-        content: { body, data: { url } },
+        content: { body, sound: 'default', data: { url } },
         trigger: { channelId: ALERT_CHANNEL_ID },
       });
     },
