@@ -1,11 +1,17 @@
 import { parse } from 'papaparse';
 
-import { buildLedgerCsv } from '../../src/app/actions/buildLedgerCsv';
 import { lockAgain, startSpendSession } from '../../src/app/actions/spending';
+import { writeLedgerCsv } from '../../src/app/actions/writeLedgerCsv';
 import { createOnboardedPhone, type Phone } from '../support/createPhone';
 
+async function exportCsv(phone: Phone) {
+  let content = '';
+  await writeLedgerCsv(phone, (text) => (content += text));
+  return content;
+}
+
 async function exportRows(phone: Phone) {
-  return parse<Record<string, string>>(await buildLedgerCsv(phone), {
+  return parse<Record<string, string>>(await exportCsv(phone), {
     header: true,
     skipEmptyLines: true,
   }).data;
@@ -45,7 +51,7 @@ it('writes every entry of a ledger that spans several pages', async () => {
 });
 
 it('starts with a byte order mark', async () => {
-  expect(await buildLedgerCsv(await createOnboardedPhone())).toMatch(/^\uFEFFtime,/);
+  expect(await exportCsv(await createOnboardedPhone())).toMatch(/^\uFEFFtime,/);
 });
 
 it.each(['Walk, then run', 'The "big" one', 'Sentadillas 💪'])(

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { buildLedgerCsv } from '../actions/buildLedgerCsv';
 import { resetAllData, setDailyEarnCap, setNotificationsOn } from '../actions/settings';
+import { writeLedgerCsv } from '../actions/writeLedgerCsv';
 import { EXPORT_FILE_NAME } from '../lib/ledgerCsv';
 import { ENTITLEMENT_QUERY } from './premium/verification';
 import { useAppContext } from './useAppContext';
@@ -22,10 +22,11 @@ export function useSetNotificationsOn(): Operation<[isOn: boolean]> {
 
 export function useExportHistory(): Operation {
   const context = useAppContext();
-  return useOperation(async () => {
-    const content = await buildLedgerCsv(context);
-    await context.services.fileSharer.shareCsv({ fileName: EXPORT_FILE_NAME, content });
-  });
+  return useOperation(() =>
+    context.services.fileSharer.shareCsv(EXPORT_FILE_NAME, (appendText) =>
+      writeLedgerCsv(context, appendText),
+    ),
+  );
 }
 
 export function useResetAllData(): Operation {

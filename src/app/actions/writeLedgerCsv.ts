@@ -1,12 +1,16 @@
 import type { Runtime } from './createRuntime';
 import { listExportedEntries } from '../db/ledgerExport';
 import { formatCsvEntries, formatCsvHeader, type CsvEntry } from '../lib/ledgerCsv';
+import type { AppendText } from '../services/FileSharer';
 
 const EXPORT_PAGE_SIZE = 250;
 
 /** Each page is a separate task, so that rendering and other actions run between pages. */
-export async function buildLedgerCsv({ runTask }: Pick<Runtime, 'runTask'>): Promise<string> {
-  const chunks = [formatCsvHeader()];
+export async function writeLedgerCsv(
+  { runTask }: Pick<Runtime, 'runTask'>,
+  appendText: AppendText,
+): Promise<void> {
+  appendText(formatCsvHeader());
   let lastEntryId = 0;
   let balance = 0;
 
@@ -18,7 +22,7 @@ export async function buildLedgerCsv({ runTask }: Pick<Runtime, 'runTask'>): Pro
         name: row.challengeId ? t(`challenges.titles.${row.challengeId}`) : (row.missionName ?? ''),
       }));
     });
-    if (entries.length === 0) return chunks.join('');
+    if (entries.length === 0) return;
 
     const csvEntries: CsvEntry[] = [];
     for (const entry of entries) {
@@ -26,6 +30,6 @@ export async function buildLedgerCsv({ runTask }: Pick<Runtime, 'runTask'>): Pro
       lastEntryId = entry.id;
       csvEntries.push({ ...entry, balance });
     }
-    chunks.push(formatCsvEntries(csvEntries));
+    appendText(formatCsvEntries(csvEntries));
   }
 }
