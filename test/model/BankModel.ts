@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
 import type { Rows } from './ModelDatabase';
-import { getDayNumber, getTimeZone } from './timeZone';
 import type { MonitorReport } from '../../src/app/services/Blocker';
+import { getDayNumber, getTimeZone } from '../support/timeZone';
 
 // The model restates the rules instead of importing them, so that it cannot share their defects.
 export const BANK_CAP = 120;

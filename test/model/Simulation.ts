@@ -4,11 +4,11 @@ import { checkSyncedState } from './invariants';
 import { ModelDatabase } from './ModelDatabase';
 import { Observer } from './Observer';
 import type { Interruption, Scenario, Step } from './scenarios';
-import { assertDateUsesTimeZone, setTimeZone } from './timeZone';
 import { checkOutcome, createTask, splitAction, type SingleAction } from './userActions';
 import { FakeDevice } from '../../dev/FakeDevice';
 import { syncAppState } from '../../src/app/actions/syncAppState';
 import type { MonitorReport } from '../../src/app/services/Blocker';
+import { assertDateUsesTimeZone, setTimeZone } from '../support/timeZone';
 
 /** Counts the situations that the scenarios reached, by name. */
 export type Coverage = Map<string, number>;

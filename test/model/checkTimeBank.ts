@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { scenario } from './scenarios';
 import { Simulation, type Coverage } from './Simulation';
-import { getTimeZone, setTimeZone } from './timeZone';
+import { getTimeZone, setTimeZone } from '../support/timeZone';
 
 const DEFAULT_RUN_COUNT = 300;
 const DEFAULT_SEED = 1;
