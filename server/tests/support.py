@@ -1,4 +1,4 @@
-"""Helpers that act as the app does, and that inspect or age the stored rows."""
+"""An API client that sends the app's requests, and access to the stored rows."""
 
 import secrets
 from concurrent.futures import ThreadPoolExecutor

@@ -1,5 +1,7 @@
 import hashlib
 
+import pytest
+
 from tests.fakes.store_api import MONTHLY, YEARLY
 from tests.support import (
     FREE_PLAN,
@@ -10,7 +12,7 @@ from tests.support import (
 )
 
 
-def test_unknown_token_gets_the_free_plan_and_writes_no_row(installation, database):
+def test_new_token_has_the_free_plan_without_a_stored_row(installation, database):
     response = installation.get_entitlement()
 
     assert response.json == FREE_PLAN
@@ -101,6 +103,29 @@ def test_receipt_without_access_keeps_a_link_whose_renewal_is_not_yet_stored(
     response = installation.verify_purchase(expired_purchase)
 
     assert response.json == build_premium_plan(YEARLY, verified_purchase.expires_at)
+
+
+@pytest.mark.parametrize("day_counts", [(2, 300), (300, 2)])
+def test_restore_in_any_order_links_the_access_that_ends_last(store, installation, day_counts):
+    purchases = [store.create_purchase(expires_at=add_days_to_now(count)) for count in day_counts]
+    last_expiry = max(purchase.expires_at for purchase in purchases)
+
+    for purchase in purchases:
+        installation.verify_purchase(purchase)
+
+    assert installation.get_entitlement().json == build_premium_plan(YEARLY, last_expiry)
+
+
+def test_new_purchase_replaces_a_longer_one_whose_refund_is_not_yet_stored(
+    store, installation, verified_purchase, database
+):
+    database.advance_time(hours=1)
+    verified_purchase.refund_payment()
+    purchase = store.create_purchase(product_id=MONTHLY, expires_at=add_days_to_now(7))
+
+    response = installation.verify_purchase(purchase)
+
+    assert response.json == build_premium_plan(MONTHLY, purchase.expires_at)
 
 
 def test_eleventh_installation_evicts_the_oldest(app, installation, verified_purchase):

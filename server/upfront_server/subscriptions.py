@@ -17,6 +17,8 @@ from upfront_server.stores.base import SubscriptionKey, SubscriptionState, Subsc
 MAX_INSTALLATION_COUNT = 10
 # Longer than the store timeout. A failed recheck keeps the lease, so this is also the retry delay.
 RECHECK_LEASE_DURATION = timedelta(seconds=30)
+# Longer than one Restore, which verifies each of the customer's receipts in turn.
+RESTORE_DURATION = timedelta(minutes=5)
 
 
 def acquire_recheck_lease(subscription: LinkedSubscription) -> SubscriptionKey | None:
@@ -56,7 +58,7 @@ def save_state(
 
 
 def link_installation(token_hash: bytes, subscription: Subscription) -> None:
-    """Link the installation to the locked `subscription`, unless that would end its access."""
+    """Link the installation to the locked `subscription`, unless that would shorten access."""
     if subscription.status is SubscriptionStatus.SUPERSEDED:
         return
     now = datetime.now(UTC)
@@ -69,13 +71,23 @@ def link_installation(token_hash: bytes, subscription: Subscription) -> None:
         )
         .returning(Installation)
     ).one()
-    # The status alone decides: a linked subscription past its stored expiry may have renewed.
-    linked_status = db.session.get_one(Subscription, installation.subscription_id).status
-    if linked_status.grants_access and not subscription.status.grants_access:
+    linked = db.session.get_one(Subscription, installation.subscription_id)
+    if _has_longer_access(linked, subscription, now):
         return
     installation.subscription_id = subscription.id
     installation.verified_at = now
     _evict_oldest_installations(subscription)
+
+
+def _has_longer_access(linked: Subscription, candidate: Subscription, now: datetime) -> bool:
+    if linked.expires_at is None:
+        return False
+    if candidate.expires_at is None:
+        # Even past its stored expiry, because `linked` may have renewed.
+        return True
+    # An older read may predate a refund, and must not displace a new purchase.
+    is_recently_checked = now - linked.checked_at < RESTORE_DURATION
+    return is_recently_checked and linked.expires_at > candidate.expires_at
 
 
 def _lock_subscription(key: SubscriptionKey, checked_at: datetime) -> Subscription:
