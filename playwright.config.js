@@ -1,17 +1,10 @@
-const { execSync } = require('node:child_process');
-
 const { defineConfig } = require('@playwright/test');
+
+const { findChromium } = require('./scripts/findChromium');
 
 // These differ from the ports of `npm run dev`, so that tests never touch development data.
 const APP_PORT = 8181;
 const API_PORT = 8100;
-
-function findChromium() {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  return execSync('command -v chromium || command -v chromium-browser || command -v google-chrome')
-    .toString()
-    .trim();
-}
 
 function getTestDatabaseUrl() {
   const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../src/app/services/Clock';
-import type { Subscription } from '../src/app/services/Subscription';
+import type { ListenerHandle } from '../src/app/services/ListenerHandle';
 
 /** Adds offsets to another clock. */
 export class AdjustableClock implements Clock {
@@ -17,8 +17,8 @@ export class AdjustableClock implements Clock {
     return this.baseClock.getMonotonicTime() + this.store.getState().monotonicOffsetMs;
   }
 
-  scheduleAt(time: number, callback: () => void): Subscription {
-    const scheduleOnBaseClock = (): Subscription =>
+  scheduleAt(time: number, callback: () => void): ListenerHandle {
+    const scheduleOnBaseClock = (): ListenerHandle =>
       this.baseClock.scheduleAt(time - this.store.getState().deviceOffsetMs, () => {
         unsubscribe();
         callback();

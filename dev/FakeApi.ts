@@ -11,10 +11,10 @@ import type { components } from '../src/app/api/schema.generated';
 import { addCalendarDays } from '../src/app/lib/calendar';
 import type { Receipt } from '../src/app/lib/domain';
 import type { Clock } from '../src/app/services/Clock';
+import type { ListenerHandle } from '../src/app/services/ListenerHandle';
 import type { Network } from '../src/app/services/Network';
-import type { Subscription } from '../src/app/services/Subscription';
 
-export const API_MODES = ['server', 'fixed', 'delayed', 'offline', '403', '500'] as const;
+export const API_MODES = ['server', 'fixed', 'delayed', 'offline', '422', '500'] as const;
 export type ApiMode = (typeof API_MODES)[number];
 
 interface FakeApiState {
@@ -49,13 +49,13 @@ export class FakeApi implements Network {
         );
       case 'offline':
         throw new AxiosError('Network error', AxiosError.ERR_NETWORK, config);
-      case '403':
+      case '422':
       case '500':
         throw createStatusError(config, Number(mode));
     }
   };
 
-  addConnectionListener(listener: (isConnected: boolean) => void): Subscription {
+  addConnectionListener(listener: (isConnected: boolean) => void): ListenerHandle {
     const notify = (): void => listener(this.store.getState().mode !== 'offline');
     notify();
     return { remove: this.store.subscribe(notify) };

@@ -19,7 +19,7 @@ import {
   type MonitorStopReason,
 } from '../src/app/services/Blocker';
 import type { Clock } from '../src/app/services/Clock';
-import type { Subscription } from '../src/app/services/Subscription';
+import type { ListenerHandle } from '../src/app/services/ListenerHandle';
 
 const LAST_MINUTE_NOTICE_MIN_BUDGET = 3;
 
@@ -148,7 +148,7 @@ export class FakeBlocker implements Blocker {
     this.store.setState({ selectionData: null, monitors: [], isShieldApplied: false });
   }
 
-  addChangeListener(listener: () => void): Subscription {
+  addChangeListener(listener: () => void): ListenerHandle {
     return this.listeners.add(listener);
   }
 

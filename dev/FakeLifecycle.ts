@@ -1,6 +1,6 @@
 import { ListenerSet } from './ListenerSet';
 import type { AppLifecycle } from '../src/app/services/AppLifecycle';
-import type { Subscription } from '../src/app/services/Subscription';
+import type { ListenerHandle } from '../src/app/services/ListenerHandle';
 
 export class FakeLifecycle implements AppLifecycle {
   private readonly listeners = new ListenerSet();
@@ -10,7 +10,7 @@ export class FakeLifecycle implements AppLifecycle {
     return this.isInForeground;
   }
 
-  addChangeListener(listener: () => void): Subscription {
+  addChangeListener(listener: () => void): ListenerHandle {
     return this.listeners.add(listener);
   }
 

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import { ListenerSet } from './ListenerSet';
+import type { ListenerHandle } from '../src/app/services/ListenerHandle';
 import type {
   LocalNotification,
   NotificationPermission,
   Notifier,
 } from '../src/app/services/Notifier';
-import type { Subscription } from '../src/app/services/Subscription';
 
 interface FakeNotifierState {
   permission: NotificationPermission;
@@ -46,7 +46,7 @@ export class FakeNotifier implements Notifier {
     return null;
   }
 
-  addOpenListener(listener: (url: string) => void): Subscription {
+  addOpenListener(listener: (url: string) => void): ListenerHandle {
     return this.openListeners.add(listener);
   }
 

@@ -1,9 +1,9 @@
-import type { Subscription } from '../src/app/services/Subscription';
+import type { ListenerHandle } from '../src/app/services/ListenerHandle';
 
 export class ListenerSet<Args extends unknown[] = []> {
   private readonly listeners = new Set<(...args: Args) => void>();
 
-  add(listener: (...args: Args) => void): Subscription {
+  add(listener: (...args: Args) => void): ListenerHandle {
     this.listeners.add(listener);
     return { remove: () => this.listeners.delete(listener) };
   }

@@ -24,7 +24,7 @@ function getServerUrl(): string {
   return `http://${host}:${DEVELOPMENT_SERVER_PORT}`;
 }
 
-/** Keeps a fake's state across a reload, as the operating system would. */
+/** A reload restarts only the app, so the simulated device must outlive it. */
 async function persistStore<State>(key: string, store: StoreApi<State>): Promise<void> {
   const storedJson = await AsyncStorage.getItemAsync(key);
   if (storedJson) store.setState(JSON.parse(storedJson) as State);

@@ -110,7 +110,6 @@ export class AppDriver {
     await this.getControl(this.t('settings.title')).waitFor();
   }
 
-  /** A toast covers the header's controls until it times out. */
   async waitForToastToHide() {
     await expect(this.page.getByRole('alert')).toHaveCount(0);
   }

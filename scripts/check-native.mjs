@@ -1,16 +1,16 @@
 import { rmSync } from 'node:fs';
 
 import { checkAndroid } from './native/android.mjs';
-import { checkAutolinking } from './native/autolinking.mjs';
 import { checkBundles } from './native/bundles.mjs';
 import { checkIos } from './native/ios.mjs';
+import { checkIosAutolinking } from './native/iosAutolinking.mjs';
 import { createTemporaryDirectory, generateProjects } from './native/projects.mjs';
 import { checkSwift } from './native/swift.mjs';
 
 const temporaryDirectory = createTemporaryDirectory();
 try {
   checkSwift();
-  checkAutolinking();
+  checkIosAutolinking();
   const projectRoot = generateProjects(temporaryDirectory);
   checkIos({ projectRoot });
   await checkAndroid({ projectRoot });

@@ -1,10 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 import { require as requireTypeScript } from 'tsx/cjs/api';
+
+import { findChromium } from './findChromium.js';
 
 const require = createRequire(import.meta.url);
 const { lightColors } = requireTypeScript('../src/common/theme/tokens.ts', import.meta.url);
@@ -77,8 +78,7 @@ writeCatalogEntry('ShieldIcon.imageset', {
 writeCatalogColor('ShieldBackground', lightColors.navy);
 writeCatalogColor('ShieldButton', lightColors.brandFill);
 
-const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   const page = await browser.newPage();
   for (const image of IMAGES) await renderImage(page, image);

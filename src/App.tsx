@@ -15,7 +15,7 @@ import { FormatterContext, useLocalization } from './app/hooks/useLocalization';
 import { useStartup, type Startup } from './app/hooks/useStartup';
 import { RootNavigator } from './app/RootNavigator';
 import type { Services } from './app/services/Services';
-import { ErrorBoundary, ToastHost, useAppFonts, useTheme } from './common/ui';
+import { ErrorBoundary, useAppFonts, useTheme } from './common/ui';
 
 function AppContent({ state, retry }: Startup): ReactElement {
   switch (state.status) {
@@ -29,7 +29,6 @@ function AppContent({ state, retry }: Startup): ReactElement {
           <PaywallProvider>
             <RootNavigator />
           </PaywallProvider>
-          <ToastHost />
         </AppContext>
       );
   }
@@ -57,9 +56,7 @@ export function App({ services }: { services: Services }): ReactElement {
         <I18nextProvider i18n={i18next}>
           <FormatterContext value={formatter}>
             <QueryClientProvider client={queryClient}>
-              <ErrorBoundary
-                fallback={({ reset }) => <FailureView failure="crash" onRetry={reset} />}
-              >
+              <ErrorBoundary fallback={(reset) => <FailureView failure="crash" onRetry={reset} />}>
                 {areFontsLoaded ? <AppContent {...startup} /> : <LaunchView />}
               </ErrorBoundary>
             </QueryClientProvider>

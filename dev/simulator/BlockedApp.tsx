@@ -6,7 +6,7 @@ import { HOME_URL, MISSIONS_URL } from '../../src/app/lib/deepLinks';
 import { Button, EmptyState, Icon, Ring, Screen, Text } from '../../src/common/ui';
 import type { FakeDevice } from '../FakeDevice';
 
-/** Shows the shield or a placeholder app, whichever the device would. */
+/** What the user sees on opening a selected app, which depends on `isShieldApplied`. */
 export function BlockedApp({
   device,
   onClose,

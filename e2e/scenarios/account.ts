@@ -54,8 +54,11 @@ export const paywall: Scenario = async (app, visit) => {
   await app.getText(t('premium.notices.unconfirmed.title')).waitFor();
   await visit('unconfirmed');
 
-  await reopenWith('API mode', 'fixed');
-  await app.press(t('premium.restore'));
+  await app.pressInSheet(t('common.close'));
+  await visit('settings-unconfirmed');
+  await app.setSimulatorOption('API mode', 'fixed');
+  await app.press(t('premium.check'));
+  await app.press(t('common.retry'));
   await app.getText(t('premium.successTitle')).waitFor();
   await visit('success', 200);
   await app.page.getByTestId('sheet-backdrop').waitFor({ state: 'hidden' });

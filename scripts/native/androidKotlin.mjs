@@ -8,16 +8,7 @@ import {
   MODULE_PATH,
   requireTypeScript,
 } from './androidFiles.mjs';
-import { runTool } from './tools.mjs';
-
-// The parser recovers from a missing token by inserting an empty node instead of an error.
-const SYNTAX_RULE = {
-  id: 'kotlin-syntax',
-  language: 'kotlin',
-  severity: 'error',
-  message: 'Kotlin syntax error',
-  rule: { any: [{ kind: 'ERROR' }, { kind: 'source_file', has: { regex: '^$', stopBy: 'end' } }] },
-};
+import { runTool, createSyntaxRule } from './tools.mjs';
 
 function checkCoreImports(projectRoot) {
   for (const file of listFiles(path.join(projectRoot, KOTLIN_PATH, 'core'), '.kt')) {
@@ -45,7 +36,12 @@ function checkTextKeys(projectRoot) {
 
 export function checkKotlin(projectRoot) {
   const files = listFiles(path.join(projectRoot, MODULE_PATH), '.kt');
-  runTool('ast-grep', ['scan', '--inline-rules', JSON.stringify(SYNTAX_RULE), ...files]);
+  runTool('ast-grep', [
+    'scan',
+    '--inline-rules',
+    JSON.stringify(createSyntaxRule('kotlin')),
+    ...files,
+  ]);
   checkCoreImports(projectRoot);
   checkFunctionNames(projectRoot);
   checkTextKeys(projectRoot);

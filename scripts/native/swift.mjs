@@ -2,19 +2,10 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, realpathSync } from 'node:fs';
 import path from 'node:path';
 
-import { REPOSITORY_ROOT, runTool } from './tools.mjs';
+import { REPOSITORY_ROOT, runTool, createSyntaxRule } from './tools.mjs';
 
 const MODULE_DIRECTORY = path.join(REPOSITORY_ROOT, 'modules/blocker');
 const TARGETS_DIRECTORY = path.join(REPOSITORY_ROOT, 'targets');
-
-// The parser recovers from a missing token by inserting an empty node instead of an error.
-const SYNTAX_RULE = {
-  id: 'swift-syntax',
-  language: 'swift',
-  severity: 'error',
-  message: 'Swift syntax error',
-  rule: { any: [{ kind: 'ERROR' }, { kind: 'source_file', has: { regex: '^$', stopBy: 'end' } }] },
-};
 
 function listFiles(directory) {
   return readdirSync(directory).map((name) => path.join(directory, name));
@@ -37,7 +28,7 @@ function checkSharedLinks(sharedFiles) {
 }
 
 export function checkSwift() {
-  const rule = JSON.stringify(SYNTAX_RULE);
+  const rule = JSON.stringify(createSyntaxRule('swift'));
   runTool('ast-grep', ['scan', '--inline-rules', rule, MODULE_DIRECTORY, TARGETS_DIRECTORY]);
   const coreFiles = listFiles(path.join(MODULE_DIRECTORY, 'ios/Core'));
   checkCoreImports(coreFiles);

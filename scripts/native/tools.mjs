@@ -18,3 +18,15 @@ export function runTool(name, args, { cwd = REPOSITORY_ROOT, env = {} } = {}) {
   }
   return result.stdout;
 }
+
+export function createSyntaxRule(language) {
+  // The parser recovers from a missing token by inserting an empty node instead of an error.
+  const hasMissingToken = { kind: 'source_file', has: { regex: '^$', stopBy: 'end' } };
+  return {
+    id: `${language}-syntax`,
+    language,
+    severity: 'error',
+    message: `Syntax error in ${language} source`,
+    rule: { any: [{ kind: 'ERROR' }, hasMissingToken] },
+  };
+}

@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../common/ui';
+import { RouteToastHost } from './components/navigation/RouteToastHost';
 import { useEntitlementRefresh } from './hooks/premium/useEntitlementRefresh';
 import { useAppContext } from './hooks/useAppContext';
 import { useAppSync } from './hooks/useAppSync';
@@ -86,6 +87,7 @@ export function RootNavigator(): ReactElement {
           </>
         )}
       </Stack.Navigator>
+      <RouteToastHost />
     </NavigationContainer>
   );
 }

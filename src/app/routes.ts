@@ -33,6 +33,13 @@ export type StackParams = {
 export type StackNavigation = NativeStackNavigationProp<StackParams>;
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
+const ROUTES_WITH_UNSAVED_STATE: (keyof StackParams)[] = [
+  'MissionRun',
+  'MissionEditor',
+  'BlockPicker',
+  'OnboardingSelection',
+];
+
 export function hasWorkInProgress(routeName: string | undefined): boolean {
-  return routeName === 'MissionRun' || routeName === 'MissionEditor';
+  return ROUTES_WITH_UNSAVED_STATE.some((name) => name === routeName);
 }

@@ -30,6 +30,7 @@ export { hideToast, showToast, ToastHost } from './components/Toast';
 export { Touchable } from './components/Touchable';
 export { useAnnouncement } from './hooks/useAnnouncement';
 export { useIsLargeText } from './hooks/useIsLargeText';
+export { useIsSettling } from './hooks/useIsSettling';
 export { useScreenSize } from './hooks/useScreenSize';
 export { durationsMs } from './theme/motion';
 export { gradients, shadows, type GradientName, type Tone } from './theme/tokens';

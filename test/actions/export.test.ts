@@ -81,3 +81,12 @@ it.each([
 
   expect((await exportRows(phone))[0].name).toBe(expected);
 });
+
+it('never shows a balance above the bank cap', async () => {
+  const phone = await createOnboardedPhone({ balance: 118 });
+  phone.device.advanceToMidnight();
+
+  await phone.complete({ rewardMinutes: 5 });
+
+  expect((await exportRows(phone)).slice(-2).map(({ balance }) => balance)).toEqual(['120', '120']);
+});

@@ -51,7 +51,7 @@ async function buyFromSettings(phone: Phone) {
   await press('Buy');
 }
 
-describe.each(['delayed', 'offline', '403', '500'])('when the API is %s', (mode) => {
+describe.each(['delayed', 'offline', '422', '500'])('when the API is %s', (mode) => {
   it.each([
     [6, 'Premium · Yearly'],
     [8, 'Free plan'],
@@ -181,7 +181,23 @@ describe('an unverified receipt', () => {
   });
 
   it.each([
+    ['foreground', '500'],
+    ['reconnection', 'offline'],
+  ])('is resubmitted on %s', async (trigger, initialMode) => {
+    const phone = await createReadyPhone();
+    await phone.runTask(({ db }) => insertPendingReceipt(db, RECEIPT));
+    setApiMode(phone, initialMode);
+    await renderApp(phone);
+
+    await simulate(() => setApiMode(phone, 'fixed'));
+    if (trigger === 'foreground') await simulate(() => phone.device.lifecycle.setForeground(true));
+
+    expect(await isPremium(phone)).toBe(true);
+  });
+
+  it.each([
     [422, 0],
+    [403, 1],
     [429, 1],
     [503, 1],
   ])('after status %i, leaves %i receipts pending', async (status, pendingCount) => {

@@ -195,3 +195,24 @@ describe('Activity', () => {
     expect(screen.getByTestId('activity-list').props.data).toHaveLength(35);
   });
 });
+
+it.each([
+  [['Missions']],
+  [['Missions', 'Add mission']],
+  [['Missions', /^Templates/]],
+  [['Start Plank']],
+  [['Stats']],
+  [['Challenges']],
+  [['Settings']],
+  [['Settings', 'Activity']],
+  [['Settings', 'Privacy']],
+  [['Settings', /^Blocked apps/]],
+])('shows the balance after pressing %p', async (buttonNames) => {
+  const phone = await createReadyPhone({ balance: 10 });
+  await phone.addMission();
+  await renderApp(phone);
+
+  for (const name of buttonNames) await press(name);
+
+  expect(getBalanceDisplay(10)).toBeOnTheScreen();
+});

@@ -3,7 +3,9 @@ import * as Haptics from 'expo-haptics';
 import { BackHandler } from 'react-native';
 
 import { joinChallenge } from '../../src/app/actions/joinChallenge';
+import { addTemplate } from '../../src/app/actions/missions';
 import type { MissionDefinition } from '../../src/app/lib/domain';
+import { TEMPLATES } from '../../src/app/lib/templates';
 import { REPS_MISSION, TIMED_MISSION, type Phone } from '../support/createPhone';
 import {
   createReadyPhone,
@@ -232,4 +234,58 @@ it('credits on Retry after a failed Finish', async () => {
   await press('Retry');
 
   expect(getBalanceDisplay(5)).toBeOnTheScreen();
+});
+
+describe('with a nearly full bank', () => {
+  async function renderRunWithBalance(balance: number) {
+    const phone = await createReadyPhone({ balance });
+    phone.device.advanceToMidnight();
+    return renderRun(TIMED_MISSION, phone);
+  }
+
+  it('says how much of the reward fits', async () => {
+    await renderRunWithBalance(118);
+
+    expect(screen.getByText('Your bank has room for +2 of these 5 min.')).toBeOnTheScreen();
+  });
+
+  it('says that a run without a reward still counts', async () => {
+    await renderRunWithBalance(120);
+
+    expect(
+      screen.getByText('Your bank is full. This still counts for your streak.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('names the bank cap in the toast', async () => {
+    await passSeconds(await renderRunWithBalance(118), 60);
+
+    await press('Finish');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/\+2 min earned.*Bank cap reached/);
+  });
+});
+
+it('says that leaving the app pauses a timed run', async () => {
+  await renderRun(TIMED_MISSION);
+
+  expect(screen.getByText(/^Leaving the app pauses the timer/)).toBeOnTheScreen();
+});
+
+it('shows the instructions of a template mission', async () => {
+  const phone = await createReadyPhone();
+  await phone.run((deps) => addTemplate(deps, TEMPLATES[0]));
+  await renderApp(phone);
+
+  await press('Start Box breathing');
+
+  expect(screen.getByText(/^In for four/)).toBeOnTheScreen();
+});
+
+it('turns the swipe-back gesture off', async () => {
+  await renderRun(TIMED_MISSION);
+
+  const runScreen = screen.root.findByType('RNSScreenStack').findAllByType('RNSScreen').at(-1);
+
+  expect(runScreen?.props.gestureEnabled).toBe(false);
 });

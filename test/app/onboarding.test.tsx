@@ -153,3 +153,35 @@ describe('on Android', () => {
     expect(screen.queryByText(/Categories|Websites/)).not.toBeOnTheScreen();
   });
 });
+
+it('continues without blocking from the Block Picker', async () => {
+  await reachPicker();
+
+  await press('Continue without blocking');
+  await waitForTemplatesOffer();
+  await press('Not now');
+
+  expect(screen.getByText('No apps are chosen. You can still earn.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['ios', 'Upfront needs Screen Time access. You can still earn.'],
+  ['android', 'Upfront needs usage access. You can still earn.'],
+] as const)('names the missing permission on Home on %s', async (platform, expectedText) => {
+  await reachPrompt(platform);
+  if (platform === 'ios') await press("Don't Allow");
+
+  await press('Continue without blocking');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('resumes at the second Android permission after a restart', async () => {
+  const phone = await reachPrompt('android');
+  await press('Agree and allow usage access');
+  await press('Allow');
+
+  await restartApp(phone);
+
+  expect(screen.getByRole('button', { name: 'Allow display over apps' })).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import {
   openTab,
   press,
   renderApp,
+  restartApp,
   simulate,
   typeInto,
   waitMs,
@@ -50,7 +51,7 @@ it('buys the selected plan, which Settings then shows with its expiry', async ()
   await buyAndContinue();
 
   expect(screen.getByText('Premium · Monthly')).toBeOnTheScreen();
-  expect(screen.getByText('Paid until Feb 10, 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Active until Feb 10, 2027')).toBeOnTheScreen();
 });
 
 it('links a subscriber to the store', async () => {
@@ -162,4 +163,46 @@ it('joins the premium challenge that opened it', async () => {
   await buyAndContinue();
 
   expect(screen.getByText('0/10')).toBeOnTheScreen();
+});
+
+it('still withholds Buy after a restart while a purchase is unconfirmed', async () => {
+  const phone = await openPaywall(({ device }) => device.api.store.setState({ mode: '500' }));
+  await press('Buy');
+  await restartApp(phone);
+
+  await press('Settings');
+  await press('Check');
+
+  expect(screen.getByText('Your purchase is safe')).toBeOnTheScreen();
+});
+
+it('sends a receipt that could not be stored', async () => {
+  const phone = await openPaywall();
+  phone.device.storage.store.setState({ mode: 'full' });
+
+  await press('Buy');
+
+  expect(phone.device.api.store.getState().entitlement.premium).toBe(true);
+});
+
+it('reports a rejected receipt on Restore as unverified', async () => {
+  await openPaywall(({ device }) => device.api.store.setState({ mode: '422' }));
+  await press('Buy');
+
+  await press('Restore');
+
+  expect(screen.getByText('The purchase couldn’t be verified')).toBeOnTheScreen();
+});
+
+it('makes a subscriber premium again after a reset', async () => {
+  const phone = await openPaywall();
+  await buyAndContinue();
+
+  await press('Reset all data');
+  await press('Reset everything');
+
+  expect(await phone.getSnapshot()).toMatchObject({
+    isPremium: true,
+    settings: { onboardingStep: 'intro' },
+  });
 });

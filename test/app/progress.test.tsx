@@ -134,7 +134,7 @@ describe('Challenges', () => {
     await press('Join: 5 movement missions in 3 days');
 
     expect(screen.getByText('0/5')).toBeOnTheScreen();
-    expect(screen.getByText('Ends Thu 14:05 · 3 d 0 h left')).toBeOnTheScreen();
+    expect(screen.getByText('Ends Thu 14:05 · 3 d left')).toBeOnTheScreen();
   });
 
   it('reports progress in the toast', async () => {

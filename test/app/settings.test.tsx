@@ -32,6 +32,16 @@ describe('Blocked apps', () => {
     expect(screen.getByText('Locked · 3 apps')).toBeOnTheScreen();
   });
 
+  it('asks before dropping an unsaved selection', async () => {
+    await openPickerWhileSpending();
+    await press('Headlines', 'checkbox');
+    await press('Done');
+
+    await press('Back');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+
   it('changes nothing when the picker is dismissed', async () => {
     const phone = await openPickerWhileSpending();
 

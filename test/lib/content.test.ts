@@ -51,3 +51,16 @@ it.each(CHALLENGE_IDS)('states the count and the window of %s in its title', (id
 
   expect(en.challenges.titles[id]).toMatch(new RegExp(`^${requiredCount} .* in ${windowDays} day`));
 });
+
+it('offers the two introductory movement challenges for free', () => {
+  expect([getChallenge('movement3In2').premium, getChallenge('movement5In3').premium]).toEqual([
+    false,
+    false,
+  ]);
+});
+
+it('offers a desk, a morning and a seated pack for free', () => {
+  const freeIds = TEMPLATES.filter((template) => !template.premium).map((template) => template.id);
+
+  expect(freeIds).toEqual(expect.arrayContaining(['deskReset', 'morningMove', 'quietSeat']));
+});

@@ -6,6 +6,7 @@ it.each([
   ['name', { name: '' }],
   ['name', { name: '   ' }],
   ['name', { name: '\u0000' }],
+  ['name', { name: '\u200B' }],
   ['name', { name: 'x'.repeat(41) }],
   ['targetSeconds', { targetSeconds: '29' }],
   ['targetSeconds', { targetSeconds: '1801' }],

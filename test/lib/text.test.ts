@@ -24,6 +24,7 @@ it.each([
   ['Élévations', 5, '5 élévations'],
   ['TRX rows', 8, '8 TRX rows'],
   ['Squats', 1, '1 × squats'],
+  ['Read 5 pages', 3, '3 × read 5 pages'],
   ['10 slow squats', 10, '10 slow squats'],
   ['Box breathing', null, 'Box breathing'],
 ])('names a run of %s with %s reps "%s"', (name, targetReps, expected) => {

@@ -14,3 +14,6 @@ jest.mock('@react-native-community/netinfo', () =>
 const warn = jest.spyOn(console, 'warn').mockImplementation();
 Reflect.get(jest.requireActual('react-native'), 'InteractionManager');
 warn.mockRestore();
+
+// Many tests inject failures on purpose.
+jest.mock('../../src/app/services/logFailure');

@@ -6,7 +6,8 @@ import type { Entitlement, Receipt } from '../lib/domain';
 import type { ApiSettings } from '../services/Services';
 
 const REQUEST_TIMEOUT_MS = 8000;
-const HTTP_TOO_MANY_REQUESTS = 429;
+// Other statuses, such as a proxy's 403 or 404, say nothing about the receipt.
+const RECEIPT_REJECTION_STATUSES = [400, 413, 422];
 
 export type ServerEntitlement = Omit<Entitlement, 'checkedAt'>;
 
@@ -50,5 +51,5 @@ export function createEntitlementApi(settings: ApiSettings): EntitlementApi {
 /** True when resubmitting the same receipt cannot succeed. */
 export function isDefiniteRejection(error: unknown): boolean {
   const status = isAxiosError(error) ? error.response?.status : undefined;
-  return status !== undefined && status >= 400 && status < 500 && status !== HTTP_TOO_MANY_REQUESTS;
+  return status !== undefined && RECEIPT_REJECTION_STATUSES.includes(status);
 }

@@ -25,8 +25,10 @@ export async function upsertEntitlement(db: Database, value: Entitlement): Promi
     .onConflictDoUpdate({ target: entitlement.id, set: value });
 }
 
+const getPendingReceiptsQuery = defineQuery((db) => db.select().from(pendingReceipts));
+
 export function listPendingReceipts(db: Database): Promise<Receipt[]> {
-  return db.select().from(pendingReceipts);
+  return getPendingReceiptsQuery(db).all();
 }
 
 export async function insertPendingReceipt(db: Database, receipt: Receipt): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Database } from './database';
 import { listActiveEnrollments } from './enrollments';
-import { findEntitlement } from './entitlement';
+import { findEntitlement, listPendingReceipts } from './entitlement';
 import { getBankState } from './ledger';
 import { listBalanceSources, listLedgerLines } from './ledgerLines';
 import { findActiveRun } from './missionRuns';
@@ -39,6 +39,7 @@ export interface Snapshot {
   streakDayCount: number;
   entitlement: Entitlement | null;
   isPremium: boolean;
+  hasPendingReceipt: boolean;
 }
 
 export async function loadSnapshot(db: Database, now: number): Promise<Snapshot> {
@@ -62,5 +63,6 @@ export async function loadSnapshot(db: Database, now: number): Promise<Snapshot>
     streakDayCount: await getStreakDayCount(db, now),
     entitlement,
     isPremium: isPremium(entitlement, now),
+    hasPendingReceipt: (await listPendingReceipts(db)).length > 0,
   };
 }

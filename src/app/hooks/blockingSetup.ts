@@ -1,12 +1,8 @@
-import { useState } from 'react';
-
 import { useAppContext } from './useAppContext';
 import { useAppNavigation } from './useAppNavigation';
 import { useOperation, type Operation } from './useOperation';
-import { useSnapshot } from './useSnapshot';
-import { clearSelection, saveSelection } from '../actions/selection';
+import { clearSelection } from '../actions/selection';
 import { syncAppState } from '../actions/syncAppState';
-import type { Selection } from '../lib/domain';
 import { BlockerError, type Blocker, type BlockerCapabilities } from '../services/Blocker';
 
 /** A refusal by the system, such as on a restricted device, leads to the same screen as a denial. */
@@ -20,7 +16,7 @@ async function requestAccess(blocker: Blocker): Promise<boolean> {
 }
 
 /** Prompts where one prompt is enough. Usage access is requested only from its disclosure screen. */
-export async function requestScreenTimeAccess(blocker: Blocker): Promise<boolean> {
+export async function requestSinglePromptAccess(blocker: Blocker): Promise<boolean> {
   if (blocker.capabilities.accessKind === 'screenTime') return requestAccess(blocker);
   return (await blocker.getMissingPermissions()).length === 0;
 }
@@ -43,7 +39,7 @@ export function useReauthorize(): Operation {
   const navigation = useAppNavigation();
   return useOperation(async () => {
     await runAction(clearSelection);
-    const isApproved = await requestScreenTimeAccess(services.blocker);
+    const isApproved = await requestSinglePromptAccess(services.blocker);
     await runAction(syncAppState);
     navigation.navigate(isApproved ? 'BlockPicker' : 'Authorization');
   });
@@ -52,46 +48,4 @@ export function useReauthorize(): Operation {
 export function useTurnOffBlocking(): Operation {
   const { runAction } = useAppContext();
   return useOperation(() => runAction(clearSelection));
-}
-
-interface SelectionDraft {
-  selection: Selection | null;
-  isChanged: boolean;
-  hasPickerFailed: boolean;
-  pick: Operation;
-  save: Operation;
-}
-
-export function useSelectionDraft(onSaved?: () => void): SelectionDraft {
-  const { services, runAction } = useAppContext();
-  const { selection: savedSelection, notificationsOn } = useSnapshot(
-    (snapshot) => snapshot.settings,
-  );
-  const [selection, setSelection] = useState(savedSelection);
-  const [hasPickerFailed, setHasPickerFailed] = useState(false);
-
-  const pick = useOperation(async () => {
-    try {
-      // Access can be lost while this screen is open, or between onboarding and a restart.
-      if (hasPickerFailed) await requestScreenTimeAccess(services.blocker);
-      const picked = await services.blocker.presentPicker(selection?.selectionData ?? null);
-      if (picked) setSelection(picked);
-      setHasPickerFailed(false);
-    } catch (error) {
-      if (!(error instanceof BlockerError)) throw error;
-      setHasPickerFailed(true);
-    }
-  });
-
-  const save = useOperation(async () => {
-    if ((await runAction((deps) => saveSelection(deps, selection))) !== 'saved') return;
-    onSaved?.();
-    if (!savedSelection && notificationsOn) {
-      await services.notifier.requestPermission();
-      await runAction(syncAppState);
-    }
-  });
-
-  const isChanged = selection?.selectionData !== savedSelection?.selectionData;
-  return { selection, isChanged, hasPickerFailed, pick, save };
 }

@@ -1,4 +1,4 @@
-import { requestScreenTimeAccess } from './blockingSetup';
+import { requestSinglePromptAccess } from './blockingSetup';
 import { useAppContext } from './useAppContext';
 import { useOperation, type Operation } from './useOperation';
 import { finishOnboarding, setOnboardingStep } from '../actions/settings';
@@ -12,7 +12,7 @@ export function useSetOnboardingStep(): Operation<[step: OnboardingStep]> {
 export function useLeaveIntro(): Operation {
   const { services, runAction } = useAppContext();
   return useOperation(async () => {
-    const isApproved = await requestScreenTimeAccess(services.blocker);
+    const isApproved = await requestSinglePromptAccess(services.blocker);
     await runAction((deps) => setOnboardingStep(deps, isApproved ? 'selection' : 'authorization'));
   });
 }

@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppContext } from './useAppContext';
-import { showFailureToast } from './useOperation';
+import { reportFailure } from './useOperation';
 import { syncAppState } from '../actions/syncAppState';
 import type { Snapshot } from '../db/snapshot';
 import { getLocalDay } from '../lib/calendar';
-import type { Subscription } from '../services/Subscription';
+import type { ListenerHandle } from '../services/ListenerHandle';
 
 function getNextSyncTime({ activeEnrollments }: Snapshot, now: number): number {
   const deadlines = activeEnrollments.map((enrollment) => enrollment.deadline);
@@ -21,7 +21,7 @@ export function useAppSync(): void {
 
   useEffect(() => {
     const { blocker, clock, lifecycle } = services;
-    let timer: Subscription | null = null;
+    let timer: ListenerHandle | null = null;
     let isSyncQueued = false;
 
     function scheduleNextSync(): void {
@@ -38,7 +38,7 @@ export function useAppSync(): void {
       runAction((deps) => {
         isSyncQueued = false;
         return syncAppState(deps);
-      }).catch(() => showFailureToast(t, requestSync));
+      }).catch((error: unknown) => reportFailure(t, error, requestSync));
     }
 
     const subscriptions = [

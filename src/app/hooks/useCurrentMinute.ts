@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useState } from 'react';
 
 import { useAppContext } from './useAppContext';
-import type { Subscription } from '../services/Subscription';
+import type { ListenerHandle } from '../services/ListenerHandle';
 
 /** Returns the device time, renewed each minute while the screen is visible. */
 export function useCurrentMinute(): number {
@@ -12,7 +12,7 @@ export function useCurrentMinute(): number {
 
   useFocusEffect(
     useCallback(() => {
-      let timer: Subscription | null = null;
+      let timer: ListenerHandle | null = null;
 
       function updateTime(): void {
         timer?.remove();

@@ -1,7 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from './useAppNavigation';
+import { useConfirmation, type Confirmation } from './useConfirmation';
 
 interface ScreenExit {
   /** Runs a navigation that the guard lets through. */
@@ -33,4 +35,15 @@ export function useLeaveGuard(
     if (exit.isLeaving()) navigation.dispatch(data.action);
     else onLeaveAttempt();
   });
+}
+
+/** Asks before unsaved changes are lost. */
+export function useDiscardGuard(exit: ScreenExit, hasChanges: boolean): Confirmation {
+  const navigation = useAppNavigation();
+  const confirmation = useConfirmation(() => exit.leave(navigation.goBack));
+  useLeaveGuard(exit, hasChanges, () => {
+    Keyboard.dismiss();
+    confirmation.open();
+  });
+  return confirmation;
 }

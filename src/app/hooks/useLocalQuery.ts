@@ -5,11 +5,10 @@ import { useMemo } from 'react';
 import { useAppContext } from './useAppContext';
 import type { Task } from '../actions/createRuntime';
 import type { Database } from '../db/database';
-import { FIRST_PAGE_CURSOR, type PageRequest } from '../db/pagination';
+import { FIRST_PAGE_CURSOR, PAGE_SIZE, type PageRequest } from '../db/pagination';
 
 /** Each action invalidates the queries under this key. Only the focused screen's refetch. */
 export const LOCAL_QUERY_KEY = 'local';
-export const PAGE_SIZE = 30;
 
 export interface LocalQuery<Data> {
   /** Undefined until the first successful load. */

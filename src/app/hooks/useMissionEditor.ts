@@ -12,7 +12,7 @@ import { useRunGatedAction } from './premium/useRunGatedAction';
 import { useAppContext } from './useAppContext';
 import { useAppNavigation } from './useAppNavigation';
 import { useConfirmation, type Confirmation } from './useConfirmation';
-import { useLeaveGuard, useScreenExit } from './useLeaveGuard';
+import { useDiscardGuard, useScreenExit } from './useLeaveGuard';
 import { useOperation, type Operation } from './useOperation';
 
 export type MissionFormControl = Control<MissionDraft, unknown, MissionDefinition>;
@@ -37,11 +37,7 @@ export function useMissionEditor(mission: Mission | null): MissionEditor {
     mode: 'onTouched',
   });
 
-  const discard = useConfirmation(() => exit.leave(navigation.goBack));
-  useLeaveGuard(exit, formState.isDirty, () => {
-    Keyboard.dismiss();
-    discard.open();
-  });
+  const discard = useDiscardGuard(exit, formState.isDirty);
 
   const save = useOperation(() =>
     handleSubmit(async (definition) => {

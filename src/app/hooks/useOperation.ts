@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../common/ui';
+import { logFailure } from '../services/logFailure';
 
 export interface Operation<Args extends unknown[] = []> {
   /** Has a stable identity, and does nothing while an earlier call is pending. */
@@ -15,13 +16,17 @@ interface FailureText {
   message: string;
 }
 
-export function showFailureToast(t: TFunction, retry: () => void, text?: FailureText): void {
-  showToast({
-    tone: 'danger',
-    title: text?.title ?? t('errors.actionTitle'),
-    message: text?.message ?? t('errors.actionMessage'),
-    action: { label: t('common.retry'), onPress: retry },
-  });
+function showFailureToast(t: TFunction, text: FailureText, retry: () => void): void {
+  showToast({ tone: 'danger', ...text, action: { label: t('common.retry'), onPress: retry } });
+}
+
+export function reportFailure(t: TFunction, error: unknown, retry: () => void): void {
+  logFailure(error);
+  showFailureToast(
+    t,
+    { title: t('errors.actionTitle'), message: t('errors.actionMessage') },
+    retry,
+  );
 }
 
 /**
@@ -47,8 +52,8 @@ export function useOperation<Args extends unknown[] = []>(
       const retry = (): void => runOperation(...args);
       void latestPerform
         .current(...args)
-        .then((failure) => failure && showFailureToast(t, retry, failure))
-        .catch(() => showFailureToast(t, retry))
+        .then((failure) => failure && showFailureToast(t, failure, retry))
+        .catch((error: unknown) => reportFailure(t, error, retry))
         .finally(() => {
           isRunning.current = false;
           setIsPending(false);

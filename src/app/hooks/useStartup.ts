@@ -9,6 +9,7 @@ import { LOCAL_QUERY_KEY } from './useLocalQuery';
 import { createRuntime } from '../actions/createRuntime';
 import { createEntitlementApi } from '../api/entitlementApi';
 import { DatabaseTooNewError } from '../db/migrateDatabase';
+import { logFailure } from '../services/logFailure';
 import type { Services } from '../services/Services';
 
 export type StartupFailure = 'storage' | 'tooNew';
@@ -55,6 +56,7 @@ async function startApp(
       close,
     };
   } catch (error) {
+    logFailure(error);
     return {
       status: 'failed',
       failure: error instanceof DatabaseTooNewError ? 'tooNew' : 'storage',

@@ -36,6 +36,7 @@ export function createFormatter(
     return (time) => (format ??= new Intl.DateTimeFormat(localeTag, options)).format(time);
   }
 
+  const formatClockTime = createDateFormat(getTimeOptions(uses24HourClock));
   const formatLongWeekday = createDateFormat({ weekday: 'long' });
   const formatWeekdayAndDate = createDateFormat({
     weekday: 'short',
@@ -72,11 +73,13 @@ export function createFormatter(
 
   function formatRemainingMinutes(totalMinutes: number): string {
     const [days, hours] = divide(Math.floor(totalMinutes / minutesInHour), HOURS_IN_DAY);
-    return days === 0 ? formatMinutes(totalMinutes) : t('common.daysAndHours', { days, hours });
+    if (days === 0) return formatMinutes(totalMinutes);
+    return hours === 0 ? t('common.days', { days }) : t('common.daysAndHours', { days, hours });
   }
 
   return {
-    formatTime: createDateFormat(getTimeOptions(uses24HourClock)),
+    // A no-break space keeps "2:05 PM" on one line.
+    formatTime: (time) => formatClockTime(time).replace(/\s/g, '\u00A0'),
     formatWeekday: createDateFormat({ weekday: 'short' }),
     formatShortDate: createDateFormat({ day: 'numeric', month: 'short' }),
     formatWeekdayAndDate,

@@ -2,6 +2,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { unparse } from 'papaparse';
 
 import type { ChallengeId, LedgerReason } from './domain';
+import { BANK_CAP_MINUTES } from './limits';
 
 export const EXPORT_FILE_NAME = 'upfront-history.csv';
 
@@ -32,9 +33,10 @@ export function formatCsvEntries(entries: CsvEntry[]): string {
   const rows = entries.map(({ at, delta, balance, reason, name }) => [
     formatISO(at),
     delta,
-    balance,
+    // A credit and its trim commit together, so the sum between them was never the balance.
+    Math.min(balance, BANK_CAP_MINUTES),
     reason,
-    protectText(name),
+    escapeSpreadsheetText(name),
   ]);
   return unparse(rows, { newline: LINE_ENDING }) + LINE_ENDING;
 }
@@ -43,7 +45,7 @@ export function formatCsvEntries(entries: CsvEntry[]): string {
  * A spreadsheet evaluates "=1+1" and converts "007" or "3/4", quoted or not. A formula that is one
  * string literal displays the exact text, whereas a leading apostrophe would stay visible.
  */
-function protectText(text: string): string {
+function escapeSpreadsheetText(text: string): string {
   const staysText = text === '' || (/^\p{L}/u.test(text) && !/\d|^(true|false)$/i.test(text));
   return staysText ? text : `="${text.replaceAll('"', '""')}"`;
 }

@@ -44,5 +44,5 @@ export function formatRunName({
 
   // Only a capitalized word is lowercased, which preserves an acronym such as "TRX rows".
   const noun = name.replace(/^\p{Lu}(?=\p{Ll})/u, (initial) => initial.toLowerCase());
-  return targetReps === 1 ? `1 × ${noun}` : `${targetReps} ${noun}`;
+  return targetReps === 1 || /\d/.test(name) ? `${targetReps} × ${noun}` : `${targetReps} ${noun}`;
 }

@@ -27,7 +27,8 @@ const commonFields = {
     .string()
     .overwrite((name) => name.replace(/\p{Cc}/gu, ' '))
     .trim()
-    .min(NAME_LENGTH_RANGE.min)
+    // A zero-width character survives trimming, so at least one character must be visible.
+    .regex(/[^\s\p{Cf}]/u)
     .refine((name) => countCodePoints(name) <= NAME_LENGTH_RANGE.max),
   category: z.enum(MISSION_CATEGORIES),
   rewardMinutes: createIntegerSchema(REWARD_MINUTES_RANGE),

@@ -5,6 +5,7 @@ import { Button, ConfirmationSheet, Screen, useScreenSize } from '../../common/u
 import { CategoryField } from '../components/editor/CategoryField';
 import { EffortFields } from '../components/editor/EffortFields';
 import { NameField } from '../components/editor/NameField';
+import { DiscardSheet } from '../components/general/DiscardSheet';
 import { StackHeader } from '../components/general/headers';
 import { useMissionEditor } from '../hooks/useMissionEditor';
 import type { ScreenProps } from '../routes';
@@ -46,14 +47,7 @@ export function MissionEditorScreen({ route }: ScreenProps<'MissionEditor'>): Re
         confirmLabel={t('missions.editor.deleteConfirm')}
         cancelLabel={t('missions.editor.deleteCancel')}
       />
-      <ConfirmationSheet
-        {...discard.sheetProps}
-        icon="pencil-off-outline"
-        title={t('missions.editor.discardTitle')}
-        message={t('missions.editor.discardMessage')}
-        confirmLabel={t('missions.editor.discardConfirm')}
-        cancelLabel={t('missions.editor.discardCancel')}
-      />
+      <DiscardSheet confirmation={discard} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import type { Subscription } from './Subscription';
+import type { ListenerHandle } from './ListenerHandle';
 
 export interface AppLifecycle {
   isForeground(): boolean;
   /** `listener` runs when the result of `isForeground` may have changed. */
-  addChangeListener(listener: () => void): Subscription;
+  addChangeListener(listener: () => void): ListenerHandle;
 }

@@ -1,6 +1,6 @@
-import type { Subscription } from './Subscription';
+import type { ListenerHandle } from './ListenerHandle';
 
 export interface Network {
   /** `listener` receives the current state first, and then each change. */
-  addConnectionListener(listener: (isConnected: boolean) => void): Subscription;
+  addConnectionListener(listener: (isConnected: boolean) => void): ListenerHandle;
 }

@@ -1,4 +1,4 @@
-import type { Subscription } from './Subscription';
+import type { ListenerHandle } from './ListenerHandle';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
@@ -19,5 +19,5 @@ export interface Notifier {
   removeAll(): Promise<void>;
   /** Returns the deep link of the notification that launched the app, at most once. */
   takeLaunchUrl(): string | null;
-  addOpenListener(listener: (url: string) => void): Subscription;
+  addOpenListener(listener: (url: string) => void): ListenerHandle;
 }

@@ -47,8 +47,7 @@ export function ConfirmationSheet({
         <Button
           label={confirmLabel}
           variant={tone === 'danger' ? 'danger' : 'primary'}
-          // The button stays on screen during the exit animation, when a press must do nothing.
-          onPress={() => visible && onConfirm()}
+          onPress={onConfirm}
         />
         <Button label={cancelLabel} variant="text" onPress={onCancel} />
       </View>

@@ -10,7 +10,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
-  /** A color value that replaces `color`, such as the one a navigator passes to a tab icon. */
+  /** A color value that replaces `color` where it is not a token. */
   colorValue?: string;
 }
 

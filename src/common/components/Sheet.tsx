@@ -101,8 +101,11 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? INSTANT_MS : durationsMs.sheet;
 
+  // The second half of a double tap must do nothing while the sheet slides in or out.
+  const [isShown, setIsShown] = useState(false);
+
   function handleDismiss(): void {
-    if (dismissible) onClose();
+    if (visible && dismissible) onClose();
   }
 
   return (
@@ -121,7 +124,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           testID="sheet-backdrop"
-          onPress={handleDismiss}
+          onPress={isShown ? handleDismiss : undefined}
           className="flex-1 bg-backdrop"
         />
       }
@@ -130,7 +133,11 @@ export function Sheet({
       propagateSwipe
       onSwipeComplete={handleDismiss}
       onBackButtonPress={onBack ?? handleDismiss}
-      onModalHide={() => onHidden?.()}
+      onModalShow={() => setIsShown(true)}
+      onModalHide={() => {
+        setIsShown(false);
+        onHidden?.();
+      }}
       style={{ margin: 0 }}
     >
       <KeyboardAvoidingView
@@ -141,6 +148,7 @@ export function Sheet({
       >
         <View
           onAccessibilityEscape={handleDismiss}
+          pointerEvents={visible && isShown ? 'auto' : 'box-only'}
           className="shrink overflow-hidden rounded-t-sheet bg-sheet"
         >
           <SheetBody key={contentKey} {...bodyProps} />

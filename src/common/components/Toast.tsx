@@ -13,6 +13,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 const TOAST_TYPE = 'card';
+const HEADER_HEIGHT = 58;
 const VISIBILITY_MS = 4000;
 const VISIBILITY_WITH_ACTION_MS = 8000;
 const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
@@ -52,7 +53,7 @@ function ToastCard({ tone, icon, title, message, action }: ToastOptions): ReactE
       className="mx-4 flex-row flex-wrap items-center justify-end gap-3 self-stretch rounded-card bg-surface-raised px-3.5 py-3"
       style={{ boxShadow: shadows.overlay }}
     >
-      {/* The toast covers the header, so a tap dismisses it. */}
+      {/* The toast covers content, so a tap dismisses it. */}
       <Pressable
         role="alert"
         onPress={hideToast}
@@ -100,15 +101,21 @@ function ToastPresence({ isVisible, props }: ToastConfigParams<ToastOptions>): R
 const toastConfig: ToastConfig = { [TOAST_TYPE]: (params) => <ToastPresence {...params} /> };
 
 /** Render once, after the navigator. A toast draws beneath an open sheet. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ isBelowHeader }: { isBelowHeader: boolean }): ReactElement {
   const animationConfig = useReducedMotion() ? INSTANT_ANIMATION : undefined;
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      type={TOAST_TYPE}
-      config={toastConfig}
-      animationConfig={animationConfig}
-      topOffset={insets.top + 8}
-    />
+    <View
+      className="absolute inset-0"
+      pointerEvents="box-none"
+      style={{ top: isBelowHeader ? HEADER_HEIGHT : 0 }}
+    >
+      <Toast
+        type={TOAST_TYPE}
+        config={toastConfig}
+        animationConfig={animationConfig}
+        topOffset={insets.top + 8}
+      />
+    </View>
   );
 }

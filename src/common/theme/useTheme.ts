@@ -5,7 +5,6 @@ import { darkColors, lightColors, type Colors } from './tokens';
 import { fontFamilies } from './typography';
 
 export interface Theme {
-  isDark: boolean;
   colors: Colors;
   navigationTheme: NavigationTheme;
 }
@@ -28,7 +27,7 @@ function createTheme(colors: Colors, isDark: boolean): Theme {
       heavy: { fontFamily: fontFamilies.bold, fontWeight: 'normal' },
     },
   };
-  return { isDark, colors, navigationTheme };
+  return { colors, navigationTheme };
 }
 
 const lightTheme = createTheme(lightColors, false);

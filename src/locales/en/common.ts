@@ -14,6 +14,7 @@ export const common = {
   minutesAndSeconds: '{{minutes}} min {{seconds}} s',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  days: '{{days}} d',
   daysAndHours: '{{days}} d {{hours}} h',
   minutesGained: '+{{minutes}} min',
   minutesLost: '−{{minutes}} min',
@@ -24,6 +25,10 @@ export const common = {
   decrease: 'Decrease {{field}}',
   increase: 'Increase {{field}}',
   rangeError: 'Enter a whole number from {{min}} to {{max}}.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'They haven’t been saved yet.',
+  discardConfirm: 'Discard changes',
+  discardCancel: 'Keep editing',
   categories: { movement: 'Movement', reset: 'Reset', body: 'Body' },
   tabs: { Home: 'Home', Missions: 'Missions', Stats: 'Stats', Challenges: 'Challenges' },
 };

@@ -16,7 +16,7 @@ export const legal = {
       },
       server: {
         heading: 'What our server keeps',
-        text: 'Only for subscribers: a scrambled form of that code, and the subscription’s store identifier, product, status and dates. We never receive your name or payment details.',
+        text: 'Only after you buy or restore: a scrambled form of that code, and the subscription’s store identifier, product, status and dates. We never receive your name or payment details.',
       },
       control: {
         heading: 'Your control',

@@ -30,9 +30,5 @@ export const missions = {
     deleteMessage: 'The minutes it earned and its history stay.',
     deleteConfirm: 'Delete mission',
     deleteCancel: 'Keep it',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'You haven’t saved this mission yet.',
-    discardConfirm: 'Discard changes',
-    discardCancel: 'Keep editing',
   },
 };

@@ -53,7 +53,7 @@ export const premium = {
     rejected: {
       title: 'The purchase couldn’t be verified',
       message:
-        'You are still on the free plan. If you were charged, tap Restore or ask the store for a refund.',
+        'You are still on the free plan. If you were charged, try Restore later or ask the store for a refund.',
     },
   },
   successTitle: 'Welcome to Premium',
@@ -62,9 +62,11 @@ export const premium = {
   restored: 'Subscription restored',
   freePlan: 'Free plan',
   customMissions: '{{used}} of {{limit}} custom missions',
+  awaitingConfirmation: 'Premium starts once we can confirm it online',
+  check: 'Check',
   upgrade: 'Upgrade',
   activePlan: 'Premium',
-  activeUntil: 'Paid until {{date}}',
+  activeUntil: 'Active until {{date}}',
   subscription: 'Subscription',
   manage: 'Manage subscription',
   restorePurchases: 'Restore purchases',

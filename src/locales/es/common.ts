@@ -16,6 +16,7 @@ export const common: typeof english = {
   minutesAndSeconds: '{{minutes}} min {{seconds}} s',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  days: '{{days}} d',
   daysAndHours: '{{days}} d {{hours}} h',
   minutesGained: '+{{minutes}} min',
   minutesLost: '−{{minutes}} min',
@@ -26,6 +27,10 @@ export const common: typeof english = {
   decrease: 'Reducir {{field}}',
   increase: 'Aumentar {{field}}',
   rangeError: 'Escribe un número entero entre {{min}} y {{max}}.',
+  discardTitle: '¿Descartar los cambios?',
+  discardMessage: 'Todavía no se han guardado.',
+  discardConfirm: 'Descartar cambios',
+  discardCancel: 'Seguir editando',
   categories: { movement: 'Movimiento', reset: 'Respiro', body: 'Cuerpo' },
   tabs: { Home: 'Inicio', Missions: 'Misiones', Stats: 'Progreso', Challenges: 'Retos' },
 };

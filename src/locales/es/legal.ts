@@ -18,7 +18,7 @@ export const legal: typeof english = {
       },
       server: {
         heading: 'Lo que guarda nuestro servidor',
-        text: 'Solo si te suscribes: una huella irreversible de ese código y el identificador, el producto, el estado y las fechas de la suscripción. Nunca recibimos tu nombre ni tus datos de pago.',
+        text: 'Solo si compras o restauras: una huella irreversible de ese código y el identificador, el producto, el estado y las fechas de la suscripción. Nunca recibimos tu nombre ni tus datos de pago.',
       },
       control: {
         heading: 'Tú decides',

@@ -29,9 +29,5 @@ export const missions: typeof english = {
     deleteMessage: 'Los minutos que ganaste con ella y su historial se conservan.',
     deleteConfirm: 'Eliminar misión',
     deleteCancel: 'Conservarla',
-    discardTitle: '¿Descartar los cambios?',
-    discardMessage: 'Aún no has guardado esta misión.',
-    discardConfirm: 'Descartar cambios',
-    discardCancel: 'Seguir editando',
   },
 };

@@ -55,7 +55,7 @@ export const premium: typeof english = {
     rejected: {
       title: 'No se pudo verificar la compra',
       message:
-        'Sigues en el plan gratuito. Si te cobraron, toca Restaurar o pide un reembolso en la tienda.',
+        'Sigues en el plan gratuito. Si te cobraron, prueba Restaurar más tarde o pide un reembolso en la tienda.',
     },
   },
   successTitle: 'Ya tienes Premium',
@@ -64,9 +64,11 @@ export const premium: typeof english = {
   restored: 'Suscripción restaurada',
   freePlan: 'Plan gratuito',
   customMissions: '{{used}} de {{limit}} misiones propias',
+  awaitingConfirmation: 'Premium se activará al confirmarlo en línea',
+  check: 'Revisar',
   upgrade: 'Mejorar',
   activePlan: 'Premium',
-  activeUntil: 'Pagado hasta el {{date}}',
+  activeUntil: 'Activo hasta el {{date}}',
   subscription: 'Suscripción',
   manage: 'Gestionar suscripción',
   restorePurchases: 'Restaurar compras',

@@ -3,22 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectionSummary } from './SelectionSummary';
 import { Banner, Button, Screen, Text } from '../../../common/ui';
-import { useBlockerCapabilities, useSelectionDraft } from '../../hooks/blockingSetup';
+import { useBlockerCapabilities } from '../../hooks/blockingSetup';
+import type { SelectionDraft } from '../../hooks/useSelectionDraft';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { findSelectionProblem } from '../../lib/selection';
 
 interface BlockPickerViewProps {
   header: ReactNode;
-  onSaved?: () => void;
+  draft: SelectionDraft;
   /** Offers "Continue without blocking" while there is nothing valid to save. */
   onSkip?: () => void;
 }
 
-export function BlockPickerView({ header, onSaved, onSkip }: BlockPickerViewProps): ReactElement {
+export function BlockPickerView({ header, draft, onSkip }: BlockPickerViewProps): ReactElement {
   const { t } = useTranslation();
   const { maxItemsPerKind } = useBlockerCapabilities();
   const isSpending = useSnapshot((snapshot) => snapshot.status === 'spending');
-  const { selection, isChanged, hasPickerFailed, pick, save } = useSelectionDraft(onSaved);
+  const { selection, isChanged, hasPickerFailed, pick, save } = draft;
   const problem = findSelectionProblem(selection, maxItemsPerKind);
 
   const footer = (

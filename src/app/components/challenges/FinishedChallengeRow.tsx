@@ -19,9 +19,10 @@ export function FinishedChallengeRow({
   const { requiredCount } = getChallenge(enrollment.challengeId);
   const isCompleted = enrollment.status === 'completed';
   const day = formatRelativeDay(enrollment.endedAt ?? enrollment.deadline, todayStart);
-  const result = isCompleted
-    ? t('challenges.bonus', { minutes: enrollment.minutesAwarded })
-    : `${enrollment.progress}/${requiredCount}`;
+  const result =
+    enrollment.minutesAwarded > 0
+      ? t('challenges.bonus', { minutes: enrollment.minutesAwarded })
+      : `${enrollment.progress}/${requiredCount}`;
 
   return (
     <ListRow

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { STATUS_GRADIENTS } from './statusGradients';
-import { Button, useScreenSize } from '../../../common/ui';
+import { Button, useIsSettling, useScreenSize } from '../../../common/ui';
 import { useLockAgain, useUnlock } from '../../hooks/spending';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -16,6 +16,7 @@ export function NextActions(): ReactElement {
   const lockAgain = useLockAgain();
   const status = useSnapshot((snapshot) => snapshot.status);
   const hasMinutes = useSnapshot((snapshot) => snapshot.bank.balance > 0);
+  const pointerEvents = useIsSettling(status) ? 'none' : 'auto';
   const primaryProps = { variant: 'white', gradient: STATUS_GRADIENTS[status] } as const;
   const earnProps = { icon: 'lightning-bolt', onPress: () => openTab('Missions') } as const;
 
@@ -25,7 +26,7 @@ export function NextActions(): ReactElement {
 
   const isSpending = status === 'spending';
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5" style={{ pointerEvents }}>
       <Button
         {...primaryProps}
         label={t(isSpending ? 'home.lockAgain' : 'home.unlock')}

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Icon, Text, Touchable, type IconName } from '../../../common/ui';
+import { Icon, Text, Touchable, useIsSettling, type IconName } from '../../../common/ui';
 import type { TabParams } from '../../routes';
 
 const MIN_BOTTOM_PADDING = 6;
@@ -19,13 +20,15 @@ const TABS: { name: keyof TabParams; icon: IconName }[] = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  // Finish and Save are where the tab bar appears.
+  const pointerEvents = useIsSettling(useIsFocused()) ? 'none' : 'auto';
   const selectedName = state.routeNames[state.index];
 
   return (
     <View
       role="tablist"
       className="flex-row border-t border-border bg-surface"
-      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
+      style={{ pointerEvents, paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
     >
       {TABS.map(({ name, icon }) => {
         const color = name === selectedName ? 'brand' : 'muted';

@@ -47,18 +47,17 @@ function PurchaseControls({
   const { t } = useTranslation();
   const [chosenPlanId, setChosenPlanId] = useState<string>();
   const { pendingKind } = purchase;
-  const restoreProps = {
-    loading: pendingKind === 'restore',
-    disabled: pendingKind === 'buy',
-    onPress: purchase.restore,
-  };
 
   // The store has charged already, so Buy is withheld and Retry resubmits the same purchase.
   if (problem === 'unconfirmed') {
     return (
       <>
         <Notice kind={problem} />
-        <Button {...restoreProps} label={t('common.retry')} />
+        <Button
+          label={t('common.retry')}
+          loading={pendingKind !== null}
+          onPress={purchase.resubmit}
+        />
       </>
     );
   }
@@ -91,7 +90,14 @@ function PurchaseControls({
         disabled={pendingKind === 'restore'}
         onPress={() => planId && purchase.buy(planId)}
       />
-      <Button {...restoreProps} label={t('premium.restore')} variant="text" className="-my-2" />
+      <Button
+        loading={pendingKind === 'restore'}
+        disabled={pendingKind === 'buy'}
+        onPress={purchase.restore}
+        label={t('premium.restore')}
+        variant="text"
+        className="-my-2"
+      />
     </>
   );
 }

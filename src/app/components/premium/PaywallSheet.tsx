@@ -61,7 +61,10 @@ export function PaywallSheet({ reason, onHidden }: PaywallSheetProps): ReactElem
   const isPremium = useSnapshot((snapshot) => snapshot.isPremium);
   const [isVisible, setIsVisible] = useState(true);
   const [document, setDocument] = useState<LegalDocument | null>(null);
-  const [problem, setProblem] = useState<PurchaseProblem | null>(null);
+  const hasPendingReceipt = useSnapshot((snapshot) => snapshot.hasPendingReceipt);
+  const [problem, setProblem] = useState<PurchaseProblem | null>(
+    hasPendingReceipt ? 'unconfirmed' : null,
+  );
   const plans = usePlans();
   const purchase = usePurchase((result) =>
     setProblem(result === 'premium' || result === 'cancelled' ? null : result),

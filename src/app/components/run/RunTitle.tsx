@@ -10,8 +10,8 @@ import type { Credit } from '../../lib/credit';
 import type { MissionRun } from '../../lib/domain';
 import type { RunRewards } from '../../lib/runRewards';
 
-function getAmounts({ earnedMinutes, rewardMinutes }: Credit): { earned: number; reward: number } {
-  return { earned: earnedMinutes, reward: rewardMinutes };
+function getAmounts({ earnedMinutes, rewardMinutes }: Credit): { count: number; reward: number } {
+  return { count: earnedMinutes, reward: rewardMinutes };
 }
 
 function listRewardNotes(t: TFunction, { credit, challengeAdvances }: RunRewards): string[] {
@@ -35,7 +35,7 @@ export function RunTitle({ run }: { run: MissionRun }): ReactElement {
   const notes = listRewardNotes(t, rewards);
 
   return (
-    <View className="items-center gap-1.5">
+    <View className="items-center gap-1.5 self-stretch">
       {!isShort && (
         <Text preset="label" color="onGradient">
           {t(`common.categories.${run.category}`)}
@@ -45,7 +45,7 @@ export function RunTitle({ run }: { run: MissionRun }): ReactElement {
         heading
         preset={isShort ? 'heading' : 'title'}
         color="onGradient"
-        className="text-center"
+        className="self-stretch text-center"
       >
         {run.name}
       </Text>

@@ -57,7 +57,9 @@ export function BlockingSection(): ReactElement {
               ? t('settings.blockingOff')
               : t('settings.selectedCount', { count: countSelectedItems(settings.selection) })
           }
-          onPress={() => (isBlockingOff ? reauthorize.run() : navigation.navigate('BlockPicker'))}
+          onPress={() =>
+            settings.blockingAuthorized ? navigation.navigate('BlockPicker') : reauthorize.run()
+          }
         />
         <DailyCapRow />
         <SwitchRow

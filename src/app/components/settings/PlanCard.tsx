@@ -18,9 +18,15 @@ export function PlanCard(): ReactElement {
   const subscription = useSnapshot((snapshot) =>
     snapshot.isPremium ? snapshot.entitlement : null,
   );
+  const isUnconfirmed = useSnapshot(
+    ({ isPremium, entitlement, hasPendingReceipt }) =>
+      !isPremium && (hasPendingReceipt || entitlement?.premium === true),
+  );
   const customMissionCount = useCustomMissionCount().data ?? 0;
 
   function describePlan(): { title: string; detail: string | null } {
+    if (isUnconfirmed)
+      return { title: t('premium.freePlan'), detail: t('premium.awaitingConfirmation') };
     if (!subscription) {
       const detail = t('premium.customMissions', {
         used: customMissionCount,
@@ -62,7 +68,7 @@ export function PlanCard(): ReactElement {
       </View>
       {!subscription && (
         <Button
-          label={t('premium.upgrade')}
+          label={t(isUnconfirmed ? 'premium.check' : 'premium.upgrade')}
           variant="white"
           size="small"
           onPress={() => void openPaywall('settings')}

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
+import { listPendingReceipts } from '../../db/entitlement';
 import type { Receipt } from '../../lib/domain';
 import { BillingError } from '../../services/BillingService';
 import { useAppContext } from '../useAppContext';
@@ -16,6 +17,8 @@ export interface Purchase {
   pendingKind: PurchaseKind | null;
   buy: (planId: string) => void;
   restore: () => void;
+  /** Resubmits the stored receipts, or the store's if none could be stored. */
+  resubmit: () => void;
 }
 
 function classifyBillingError(error: unknown, kind: PurchaseKind): PurchaseResult {
@@ -28,7 +31,8 @@ function classifyVerifications(verifications: Verification[], kind: PurchaseKind
     return 'premium';
   }
   if (verifications.some((result) => result.outcome === 'unconfirmed')) return 'unconfirmed';
-  return kind === 'buy' ? 'rejected' : 'nothingToRestore';
+  const isRejected = verifications.some((result) => result.outcome === 'rejected');
+  return isRejected || kind === 'buy' ? 'rejected' : 'nothingToRestore';
 }
 
 export function usePurchase(onResult: (result: PurchaseResult) => void): Purchase {
@@ -77,5 +81,10 @@ export function usePurchase(onResult: (result: PurchaseResult) => void): Purchas
     pendingKind,
     buy: (planId) => void startPurchase('buy', async () => [await billing.buy(planId)]),
     restore: () => void startPurchase('restore', () => billing.restore()),
+    resubmit: () =>
+      void startPurchase('restore', async () => {
+        const receipts = await context.runTask(({ db }) => listPendingReceipts(db));
+        return receipts.length > 0 ? receipts : billing.restore();
+      }),
   };
 }

@@ -39,7 +39,8 @@ export async function verifyReceipt(
   queryClient: QueryClient,
   receipt: Receipt,
 ): Promise<Verification> {
-  await context.runTask(({ db }) => insertPendingReceipt(db, receipt));
+  // If storing fails the request still goes out: once the server has the receipt, a refresh is enough.
+  await Promise.allSettled([context.runAction(({ db }) => insertPendingReceipt(db, receipt))]);
 
   await queryClient.cancelQueries(ENTITLEMENT_QUERY);
   const verification = await requestVerification(context, receipt);
@@ -63,13 +64,13 @@ async function requestVerification(
 }
 
 async function recordVerification(
-  { runAction, runTask }: AppContextValue,
+  { runAction }: AppContextValue,
   receipt: Receipt,
   verification: Verification,
 ): Promise<void> {
   if (verification.outcome === 'accepted') {
     await runAction((deps) => acceptReceipt(deps, receipt, verification.entitlement));
   } else if (verification.outcome === 'rejected') {
-    await runTask(({ db }) => deletePendingReceipt(db, receipt));
+    await runAction(({ db }) => deletePendingReceipt(db, receipt));
   }
 }

@@ -5,7 +5,7 @@ import { BANK_CAP_MINUTES } from '../../lib/limits';
 import type { ChallengeAdvance, RunRewards } from '../../lib/runRewards';
 
 function describeAdvance(t: TFunction, { challenge, progress, bonus }: ChallengeAdvance): string {
-  if (bonus) return t('run.challengeCompleted', { minutes: bonus.earnedMinutes });
+  if (bonus) return t('run.challengeCompleted', { count: bonus.earnedMinutes });
   return t('run.challengeProgress', {
     title: t(`challenges.titles.${challenge.id}`),
     progress,

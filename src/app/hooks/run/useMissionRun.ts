@@ -9,7 +9,7 @@ import { useAppContext } from '../useAppContext';
 import { useAppNavigation, useOpenTab } from '../useAppNavigation';
 import { useConfirmation, type Confirmation } from '../useConfirmation';
 import { useLeaveGuard, useScreenExit } from '../useLeaveGuard';
-import { showFailureToast, useOperation, type Operation } from '../useOperation';
+import { reportFailure, useOperation, type Operation } from '../useOperation';
 import { RunTracker } from './RunTracker';
 import { showRewardToast } from './showRewardToast';
 import { useRunHaptics } from './useRunHaptics';
@@ -43,7 +43,9 @@ export function useMissionRun(run: MissionRun, isRestored: boolean): MissionRunC
           setIsAbandonedByClock(true);
           await runAction(syncAppState);
         })
-        .catch(() => showFailureToast(t, () => saveCheckpoint(tracker.getCheckpoint())));
+        .catch((error: unknown) =>
+          reportFailure(t, error, () => saveCheckpoint(tracker.getCheckpoint())),
+        );
     }
     return tracker.start(saveCheckpoint);
   }, [tracker, run.id, isAbandonedByClock, runAction, runTask, t]);

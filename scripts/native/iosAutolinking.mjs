@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { runTool } from './tools.mjs';
 
-export function checkAutolinking() {
+export function checkIosAutolinking() {
   const args = ['resolve', '--platform', 'apple', '--json'];
   const { modules } = JSON.parse(runTool('expo-modules-autolinking', args));
   const blocker = modules.find(({ pods }) => pods.some((pod) => pod.podName === 'UpfrontBlocker'));

@@ -1,0 +1,3 @@
+export interface ListenerHandle {
+  remove(): void;
+}
