@@ -3,6 +3,8 @@ import { test } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { SCENARIOS, SETTLE_MS } from './scenarios';
 
+const HIDE_DEVELOPMENT_UI =
+  '[aria-label="Device simulator"], .__expo_fast_refresh { display: none !important }';
 const NOTCH_INSETS = { top: 47, bottom: 34 };
 
 const VARIANTS = [
@@ -38,7 +40,7 @@ for (const variant of VARIANTS) {
           await page.waitForTimeout(settleMs);
           await page.screenshot({
             path: `screenshots/${variant.name}/${scenarioName}-${stateName}.png`,
-            style: '[aria-label="Device simulator"] { visibility: hidden }',
+            style: HIDE_DEVELOPMENT_UI,
           });
         });
       });

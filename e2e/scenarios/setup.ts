@@ -85,9 +85,9 @@ export const failures: Scenario = async (app, visit) => {
   await visit('launch');
   await app.setSimulatorOption('Storage', 'working');
 
+  await app.openTab('Challenges');
   // A challenge's deadline cannot be rendered without this constructor.
   await page.evaluate('Intl.DateTimeFormat = undefined');
-  await app.openTab('Challenges');
   await app.press(new RegExp(t('challenges.titles.any3In1')));
   await app.getText(t('errors.crashTitle')).waitFor();
   await visit('error-boundary');

@@ -26,7 +26,7 @@ export const common: typeof english = {
   balance_other: '{{count}} minutos en el banco',
   decrease: 'Reducir {{field}}',
   increase: 'Aumentar {{field}}',
-  rangeError: 'Escribe un número entero entre {{min}} y {{max}}.',
+  rangeError: 'Usa un entero entre {{min}} y {{max}}.',
   discardTitle: '¿Descartar los cambios?',
   discardMessage: 'Todavía no se han guardado.',
   discardConfirm: 'Descartar cambios',

@@ -30,7 +30,7 @@ export function RunGuidance({ run, tracker }: RunProps): ReactElement {
       <Text
         preset={isShort ? 'subhead' : 'lead'}
         color="onGradient"
-        className={`text-center ${isShort ? '' : 'px-8'}`}
+        className={`text-center ${isShort ? '' : 'px-8'} ${run.type === 'timed' ? 'min-h-12' : ''}`}
       >
         {getLeadText()}
       </Text>
