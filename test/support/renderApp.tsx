@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createOnboardedPhone, createPhone, START_TIME, type Phone } from './createPhone';
 import { SystemOverlays } from '../../dev/simulator/SystemOverlays';
 import { App } from '../../src/App';
+import type { MissionDefinition } from '../../src/app/lib/domain';
 import { deviceClock } from '../../src/app/services/device/deviceClock';
 
 /** Longer than a sheet's animation, so that what follows a sheet has happened. */
@@ -78,6 +79,14 @@ export async function typeInto(label: string, text: string) {
   // A label's own `Text` has no accessibility label, so this finds only the input.
   fireEvent.changeText(screen.getByLabelText(label), text);
   await waitMs(TIMER_STEP_MS);
+}
+
+export async function renderRun(mission: MissionDefinition, phone?: Phone) {
+  phone ??= await createReadyPhone();
+  await phone.addMission(mission);
+  await renderApp(phone);
+  await press(`Start ${mission.name}`);
+  return phone;
 }
 
 export async function finishTimedMission(phone: Phone, name = 'Plank') {
